@@ -1,0 +1,79 @@
+//! The keys under which a place is found, and the words that may follow them.
+
+use itertools::Itertools;
+
+use super::Entry;
+use crate::places::Feature;
+use crate::places::normalize::{is_abbreviation, normalize_name};
+
+const SECONDARY_KEY_PENALTY: f32 = 1.5;
+/// A transliteration can coincide with an unrelated word in the Latin alphabet.
+const OTHER_SCRIPT_PENALTY: f32 = 3.0;
+/// The Jaro-Winkler similarity from which an alternate name counts as a spelling of the name.
+const MIN_SPELLING_SIMILARITY: f64 = 0.75;
+/// Keeps keys far below the size limit of a btree entry.
+const MAX_KEY_LENGTH: usize = 200;
+
+pub struct Key {
+    pub text: Box<str>,
+    pub weight: f32,
+    pub matches_prefix: bool,
+}
+
+pub fn list_keys(feature: &Feature) -> Vec<Key> {
+    let name = normalize_name(&feature.name);
+    let create_key = |text: &str, penalty: f32, matches_prefix: bool| Key {
+        text: text.into(),
+        weight: feature.get_weight() - penalty,
+        matches_prefix,
+    };
+    let mut keys = vec![create_key(&name, 0.0, true)];
+
+    for (space_index, _) in name.match_indices(' ') {
+        let trailing_words = &name[space_index + 1..];
+        if !trailing_words.split(' ').all(is_abbreviation) {
+            keys.push(create_key(trailing_words, SECONDARY_KEY_PENALTY, true));
+        }
+    }
+    for alternate in &feature.alternate_names {
+        let text = normalize_name(alternate);
+        keys.push(
+            if alternate.contains(|character: char| character.is_ascii_alphabetic()) {
+                // "München" completes to Munich, but "New York Van Java" does not complete to Jakarta.
+                let is_spelling = strsim::jaro_winkler(&name, &text) >= MIN_SPELLING_SIMILARITY;
+                create_key(
+                    &text,
+                    SECONDARY_KEY_PENALTY,
+                    is_spelling || !feature.is_settlement(),
+                )
+            } else {
+                create_key(&text, OTHER_SCRIPT_PENALTY, false)
+            },
+        );
+    }
+
+    keys.retain(|key| (1..=MAX_KEY_LENGTH).contains(&key.text.len()));
+    keys.sort_by(|a, b| a.text.cmp(&b.text).then(b.weight.total_cmp(&a.weight)));
+    keys.dedup_by(|a, b| a.text == b.text);
+    keys
+}
+
+/// Returns the `context` and `nearby_context` columns of the entry's keys.
+pub fn format_contexts(entry: &Entry) -> [String; 2] {
+    let mut town_names = entry.town_names.iter().map(|name| normalize_name(name));
+    let own_terms = town_names
+        .next()
+        .into_iter()
+        .chain(entry.area.list_search_terms())
+        .collect();
+    [own_terms, town_names.collect_vec()].map(|terms| {
+        format!(
+            " {} ",
+            terms
+                .iter()
+                .flat_map(|term| term.split_whitespace())
+                .unique()
+                .join(" ")
+        )
+    })
+}

@@ -1,0 +1,22 @@
+//! Car routing on a contraction hierarchy.
+//!
+//! At import, [`profile`] interprets tags, `edges` splits ways at junctions and `build` prepares
+//! the [`RoadGraph`]. For a request, the [`Router`] snaps both stops to edges and searches between
+//! them, and `route` and `landmarks` describe the path.
+
+mod build;
+mod edges;
+mod graph;
+mod landmarks;
+pub mod profile;
+mod route;
+mod router;
+mod snap;
+
+pub use build::build_graph;
+pub use edges::{RoadNetwork, Way};
+pub use graph::RoadGraph;
+pub use landmarks::Pass;
+pub use route::Route;
+pub use router::{RouteError, Router};
+pub use snap::EdgeIndex;
