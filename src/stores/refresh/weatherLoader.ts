@@ -1,0 +1,91 @@
+import createLimit from 'p-limit';
+
+import { splitIntoChunks } from '../../lib/collections';
+import { listLocationsToFetch, type RefreshMode } from '../../lib/forecast/freshness';
+import { buildTripForecast } from '../../lib/forecast/tripForecast';
+import type { Coordinates } from '../../lib/geo/coordinates';
+import { buildCandidates, listCandidateCacheRanges } from '../../lib/planning/startDates';
+import type { Failure } from '../../lib/result';
+import { MINUTE_MS, SECOND_MS, type Timestamp } from '../../lib/time/units';
+import type { Services } from '../../services/services';
+import type { ConnectionStore, WeatherOutage } from '../connectionStore';
+import type { TripStore } from '../tripStore';
+import type { LoadOutcome, ReportProgress } from './progress';
+
+const LOCATIONS_PER_REQUEST = 50;
+export const RETRY_DELAY_MS = MINUTE_MS;
+
+export interface RefreshRequest {
+  mode: RefreshMode;
+  /** Also loads the locations that other start dates need. */
+  includesCandidates?: boolean;
+}
+
+export type LoadWeather = (
+  tripId: string,
+  request: RefreshRequest,
+  reportProgress: ReportProgress,
+) => Promise<LoadOutcome>;
+
+/** Returns null for a failure that affects only its own request. */
+function toOutage({ kind, retryAfterSeconds = 0 }: Failure, now: Timestamp): WeatherOutage | null {
+  const retryAt = now + Math.max(RETRY_DELAY_MS, retryAfterSeconds * SECOND_MS);
+  if (kind === 'rate-limited') return { kind, retryAt, isRetryDue: false };
+  if (kind === 'network' || kind === 'timeout')
+    return { kind: 'unreachable', retryAt, isRetryDue: false };
+  return null;
+}
+
+export function createWeatherLoader(
+  { weather, clock }: Services,
+  { trips, connection }: { trips: TripStore; connection: ConnectionStore },
+): LoadWeather {
+  // Open-Meteo processes one request at a time for each client.
+  const runExclusively = createLimit(1);
+
+  async function listBatches(tripId: string, request: RefreshRequest): Promise<Coordinates[][]> {
+    const record = trips.getState().records.get(tripId);
+    if (!record) return [];
+    const now = clock.getNow();
+    const forecasts = [buildTripForecast(record, now)];
+    if (request.includesCandidates) {
+      const cache = await trips.getState().readForecasts(listCandidateCacheRanges(record, now));
+      forecasts.push(...buildCandidates(record, cache, now));
+    }
+    return splitIntoChunks(
+      listLocationsToFetch(forecasts, request.mode, now),
+      LOCATIONS_PER_REQUEST,
+    );
+  }
+
+  async function fetchBatches(
+    batches: Coordinates[][],
+    reportProgress: ReportProgress,
+  ): Promise<LoadOutcome> {
+    if (batches.length === 0) return 'loaded';
+    const { isConnected, weatherOutage } = connection.getState();
+    if (!isConnected || weatherOutage?.isRetryDue === false) return 'failed';
+
+    let outcome: LoadOutcome = 'loaded';
+    for (const [index, locations] of batches.entries()) {
+      reportProgress({ stage: 'weather', completedCount: index, totalCount: batches.length });
+      const result = await weather.fetchForecasts(locations);
+      const outage = result.ok ? null : toOutage(result.failure, clock.getNow());
+      connection.setState({ weatherOutage: outage });
+      if (result.ok) await trips.getState().addForecasts(result.value);
+      else outcome = 'failed';
+      if (outage?.kind === 'rate-limited') break;
+    }
+    return outcome;
+  }
+
+  return async (tripId, request, reportProgress) => {
+    const { length: totalCount } = await listBatches(tripId, request);
+    if (totalCount === 0) return 'skipped';
+    reportProgress({ stage: 'weather', completedCount: 0, totalCount });
+    // Listed again, because a trip earlier in the queue can fetch the same locations.
+    return runExclusively(async () =>
+      fetchBatches(await listBatches(tripId, request), reportProgress),
+    );
+  };
+}

@@ -1,0 +1,56 @@
+import type { ClockService } from '../../services/clockService';
+import type { ConnectionStore } from '../connectionStore';
+import { RETRY_DELAY_MS, type RefreshRequest } from './weatherLoader';
+
+export interface WeatherRetry {
+  /** Repeats `request` in 60 s, or when the current outage allows. */
+  scheduleRetry(tripId: string, request: RefreshRequest): void;
+  /** Repeats the failed requests now, unless a rate limit still applies. */
+  retryIfAllowed(): Promise<void>;
+  cancelRetry(): void;
+}
+
+export function createWeatherRetry(
+  clock: ClockService,
+  connection: ConnectionStore,
+  runRequest: (tripId: string, request: RefreshRequest) => Promise<unknown>,
+): WeatherRetry {
+  const failedRequests = new Map<string, RefreshRequest>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function retryFailedRequests(): Promise<void> {
+    clearTimeout(timer);
+    const { weatherOutage } = connection.getState();
+    if (weatherOutage)
+      connection.setState({ weatherOutage: { ...weatherOutage, isRetryDue: true } });
+
+    const requests = [...failedRequests];
+    failedRequests.clear();
+    await Promise.all(requests.map(([tripId, request]) => runRequest(tripId, request)));
+
+    // No request was needed, as after the failed trip was deleted, so nothing ended the outage.
+    if (connection.getState().weatherOutage?.isRetryDue)
+      connection.setState({ weatherOutage: null });
+  }
+
+  return {
+    scheduleRetry(tripId, request) {
+      failedRequests.set(tripId, { ...failedRequests.get(tripId), ...request });
+      const { isConnected, weatherOutage } = connection.getState();
+      // Reconnecting starts a retry, so a disconnected phone needs no timer.
+      if (!isConnected) return;
+      clearTimeout(timer);
+      const delayMs = weatherOutage ? weatherOutage.retryAt - clock.getNow() : RETRY_DELAY_MS;
+      timer = setTimeout(retryFailedRequests, delayMs);
+    },
+
+    async retryIfAllowed() {
+      const { weatherOutage } = connection.getState();
+      const isRateLimited =
+        weatherOutage?.kind === 'rate-limited' && clock.getNow() < weatherOutage.retryAt;
+      if (!isRateLimited) await retryFailedRequests();
+    },
+
+    cancelRetry: () => clearTimeout(timer),
+  };
+}
