@@ -16,6 +16,9 @@ import type { Timestamp } from '../time/units';
 import { isLessCertain } from '../weather/horizon';
 import { APP_URL, type WidgetContent, type WidgetTrip } from './model';
 
+/** The characters that fit across a medium widget's row, beside its icon. */
+const ROW_CHARACTER_COUNT = 37;
+
 const NO_TRIPS_CONTENT: WidgetContent = {
   trips: [],
   footer: null,
@@ -56,6 +59,7 @@ function buildWidgetTrip(forecast: TripForecast, time: Timestamp, locale: Locale
   const limits =
     dominant && joinParts(coverage && formatCoverage(coverage), isDistant && LESS_CERTAIN_LABEL);
   const notes = joinParts(limits, precipProbability !== null && `${precipProbability}% precip.`);
+  const summary = joinParts(departure, conditionLabel, notes);
   const spokenText = joinParts(
     departure,
     conditionLabel,
@@ -75,8 +79,8 @@ function buildWidgetTrip(forecast: TripForecast, time: Timestamp, locale: Locale
     conditionLabel,
     temperatures,
     hazard,
-    summary: joinParts(departure, conditionLabel, notes),
-    hasWideSummary: Boolean(notes || hazards[0]?.point.landmark),
+    summary,
+    hasWideSummary: summary.length + (hazard ?? temperatures ?? '').length > ROW_CHARACTER_COUNT,
     footnote: joinParts(age, notes) || null,
     accessibilityLabel: `${trip.name}, ${spokenText.replaceAll(' · ', ', ')}`,
   };
