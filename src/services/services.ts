@@ -7,6 +7,7 @@ import type { NetworkService } from './networkService';
 import type { PlaceService } from './placeService';
 import type { RoutingService } from './routingService';
 import type { WeatherService } from './weatherService';
+import type { WidgetService } from './widgetService';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -30,4 +31,5 @@ export interface Services extends DeviceServices {
   places: PlaceService;
   routing: RoutingService;
   weather: WeatherService;
+  widget: WidgetService;
 }

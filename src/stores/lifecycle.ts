@@ -2,13 +2,14 @@ import { findNextOccurrenceDate } from '../lib/schedule/recurrence';
 import { MINUTE_MS } from '../lib/time/units';
 import type { Services } from '../services/services';
 import type { StateStores } from './createStores';
+import { createWidgetPublisher } from './widgetPublisher';
 
 /** How often an open app checks whether its forecasts are due for the automatic refresh. */
 const REFRESH_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Starts the automatic refresh from the app's events. */
 export interface Lifecycle {
-  /** Loads the stored data unless it is loaded, then refreshes. Resolves when both are done. */
+  /** Loads the stored data unless it is loaded, refreshes it, and then updates the widget. */
   loadAndRefresh(): Promise<void>;
   /** Follows the clock, the network and the settings. Returns a function that stops this. */
   startMonitoring(): () => void;
@@ -17,6 +18,7 @@ export interface Lifecycle {
 
 export function createLifecycle(services: Services, stores: StateStores): Lifecycle {
   const { settings, clock, connection, trips, refresh, placeShortcuts } = stores;
+  const widgetPublisher = createWidgetPublisher(services, stores);
   let lastRefreshAt = services.clock.getNow();
 
   async function refreshAllTrips(): Promise<void> {
@@ -54,6 +56,7 @@ export function createLifecycle(services: Services, stores: StateStores): Lifecy
         await trips.getState().loadTrips();
       }
       await refreshAllTrips();
+      await widgetPublisher.publishTimeline();
     },
 
     startMonitoring() {
@@ -63,6 +66,7 @@ export function createLifecycle(services: Services, stores: StateStores): Lifecy
         settings.subscribe((state, previous) => {
           if (state.settings.vehicle !== previous.settings.vehicle) void refreshAllTrips();
         }),
+        widgetPublisher.startPublishing(),
         refresh.getState().cancelRetry,
       ];
       return () => cleanups.forEach((cleanup) => cleanup());
