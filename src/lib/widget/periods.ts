@@ -71,9 +71,10 @@ export function listWidgetCacheRanges(
   now: Timestamp,
 ): CacheRange[] {
   const occurrences = listWidgetPeriods(records, now).flatMap((period) => period.occurrences);
-  const segments = [...new Set(occurrences)]
+  const horizonEnd = getHorizonEnd(now);
+  return [...new Set(occurrences)]
     .filter(({ record, schedule }) => schedule !== record.schedule)
-    .flatMap(({ schedule }) => schedule.segments)
-    .filter(({ departure }) => departure.timestamp <= getHorizonEnd(now));
-  return listCacheRanges(segments);
+    .flatMap(({ schedule: { segments } }) =>
+      listCacheRanges(segments.filter(({ departure }) => departure.timestamp <= horizonEnd)),
+    );
 }
