@@ -33,6 +33,7 @@ pub struct Road {
     class: RoadClass,
     /// Indexed by [`Direction`]. `None` against a one-way.
     speeds_kmh: [Option<f32>; 2],
+    has_speed_limit: bool,
     /// A ferry's crossing time for the whole way.
     duration_seconds: Option<f32>,
     /// Open only to traffic that starts or ends there.
@@ -62,6 +63,7 @@ impl Road {
         Some(Self {
             class,
             speeds_kmh,
+            has_speed_limit: speed::get_limit(tags, Direction::Forward).is_some(),
             duration_seconds: tags.get("duration").and_then(speed::parse_duration),
             is_restricted: access == Access::Restricted,
             kind,

@@ -4,24 +4,12 @@ use super::{Direction, RoadClass};
 use crate::osm::Tags;
 
 const KMH_PER_MPH: f32 = 1.609_344;
-const SHARE_OF_LIMIT: f32 = 0.95;
+const SHARE_OF_LIMIT: f32 = 0.97;
 const LINK_SPEED_FACTOR: f32 = 0.6;
 
 /// Returns km/h.
 pub(super) fn estimate_speed(tags: &Tags, class: RoadClass, direction: Direction) -> f32 {
-    let directional_key = match direction {
-        Direction::Forward => "maxspeed:forward",
-        Direction::Backward => "maxspeed:backward",
-    };
-    let limit = [
-        directional_key,
-        "maxspeed",
-        "maxspeed:type",
-        "source:maxspeed",
-    ]
-    .into_iter()
-    .find_map(|key| parse_limit(tags.get(key)?));
-    let speed = limit.map_or_else(
+    let speed = get_limit(tags, direction).map_or_else(
         || get_default_speed(tags, class),
         |kmh| kmh * SHARE_OF_LIMIT,
     );
@@ -31,14 +19,29 @@ pub(super) fn estimate_speed(tags: &Tags, class: RoadClass, direction: Direction
         .fold(speed, f32::min)
 }
 
+pub(super) fn get_limit(tags: &Tags, direction: Direction) -> Option<f32> {
+    let directional_key = match direction {
+        Direction::Forward => "maxspeed:forward",
+        Direction::Backward => "maxspeed:backward",
+    };
+    [
+        directional_key,
+        "maxspeed",
+        "maxspeed:type",
+        "source:maxspeed",
+    ]
+    .into_iter()
+    .find_map(|key| parse_limit(tags.get(key)?))
+}
+
 fn get_default_speed(tags: &Tags, class: RoadClass) -> f32 {
     let speed = match class {
-        RoadClass::Motorway => 108.0,
-        RoadClass::Trunk => 88.0,
-        RoadClass::Primary => 80.0,
-        RoadClass::Secondary => 72.0,
-        RoadClass::Tertiary => 62.0,
-        RoadClass::Unclassified => 45.0,
+        RoadClass::Motorway => 110.0,
+        RoadClass::Trunk => 90.0,
+        RoadClass::Primary => 85.0,
+        RoadClass::Secondary => 78.0,
+        RoadClass::Tertiary => 68.0,
+        RoadClass::Unclassified => 48.0,
         RoadClass::Residential => 32.0,
         RoadClass::Ferry => 25.0,
         RoadClass::Service | RoadClass::Track => 18.0,
