@@ -1,8 +1,11 @@
 import { SAMPLE_PLACES } from '../dev/fakes/samplePlaces';
 import { createStraightLineRoute } from '../dev/fakes/straightLineRouting';
 import { listAdjacentPairs } from '../src/lib/collections';
-import { buildSamplePoints, listSamplePoints } from '../src/lib/forecast/samplePoints';
-import type { SamplePoint } from '../src/lib/forecast/samplePoints';
+import {
+  buildSamplePoints,
+  listSamplePoints,
+  type SamplePoint,
+} from '../src/lib/forecast/samplePoints';
 import { buildTripForecast, type TripForecast } from '../src/lib/forecast/tripForecast';
 import { buildTripRecord, type TripRecord } from '../src/lib/forecast/tripRecord';
 import type { Coordinates } from '../src/lib/geo/coordinates';
@@ -157,6 +160,10 @@ export function buildPlan(options: PlanOptions = {}): TripPlan {
 /** Null stands for a forecast that has not been fetched. */
 export type PointWeather = Condition | HourlyWeather | null;
 
+export function toHourlyWeather(value: Condition | HourlyWeather): HourlyWeather {
+  return typeof value === 'string' ? buildWeather(value) : value;
+}
+
 export interface RecordOptions extends PlanOptions {
   /**
    * For each sample point in driving order, landmarks included. Points beyond the end of an array
@@ -178,8 +185,7 @@ export function buildRecord(options: RecordOptions = {}): TripRecord {
     const value = Array.isArray(weather) ? weather[index] : weather(point, index);
     if (value === null) return;
     const hours = cache.get(getLocationKey(point)) ?? new Map<Timestamp, CachedForecast>();
-    const hourlyWeather = typeof value === 'object' ? value : buildWeather(value);
-    hours.set(point.forecastHour, { weather: hourlyWeather, fetchedAt });
+    hours.set(point.forecastHour, { weather: toHourlyWeather(value ?? 'clear'), fetchedAt });
     cache.set(getLocationKey(point), hours);
   });
   return buildTripRecord(plan, schedule, cache);

@@ -1,4 +1,5 @@
 import { listAdjacentPairs } from '../collections';
+import { isolateName } from '../format/text';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
 import { MAX_DWELL_MINUTES, MAX_NAME_LENGTH } from '../trip/model';
 import { normalizeName } from './conversion';
@@ -33,10 +34,12 @@ function validateDay(day: DayDraft): string | null {
   if (!day.start) return day.end ? 'Choose where it starts' : 'Choose where it starts and ends';
   if (!day.end) return 'Choose where it ends';
   const closePair = listAdjacentPairs(listStops(day)).find((pair) => areStopsTooClose(...pair));
-  if (closePair) return `${closePair[0].name} and ${closePair[1].name} are the same place`;
+  if (closePair) {
+    return `${closePair.map((stop) => isolateName(stop.name)).join(' and ')} are the same place`;
+  }
   const longStop = day.restStops.find((stop) => !isValidDwell(stop.dwellMinutes));
-  if (longStop) return `Stop in ${longStop.name} for ${MAX_DWELL_MINUTES / 60} hours or less`;
-  return null;
+  if (!longStop) return null;
+  return `Stop in ${isolateName(longStop.name)} for ${MAX_DWELL_MINUTES / 60} hours or less`;
 }
 
 export function validateDraft(draft: TripDraft): DraftErrors {

@@ -37,14 +37,20 @@ export function sortHazards(hazards: Hazard[]): Hazard[] {
   );
 }
 
+/** Points on either side of a segment without a route are not consecutive. */
+function isSameHazard(kind: HazardKind, point?: ForecastPoint, next?: ForecastPoint): boolean {
+  if (!point?.hazardKinds.includes(kind) || !next?.hazardKinds.includes(kind)) return false;
+  return point.segment === next.segment || point.segment.to === next.segment.from;
+}
+
 /** Returns the hazards along `points`, worst first. */
 export function findHazards(points: ForecastPoint[]): Hazard[] {
   const hazards: Hazard[] = [];
   points.forEach((point, startIndex) => {
     for (const kind of point.hazardKinds) {
-      if (points[startIndex - 1]?.hazardKinds.includes(kind)) continue;
+      if (isSameHazard(kind, points[startIndex - 1], point)) continue;
       let endIndex = startIndex + 1;
-      while (points[endIndex]?.hazardKinds.includes(kind)) endIndex += 1;
+      while (isSameHazard(kind, points[endIndex - 1], points[endIndex])) endIndex += 1;
       hazards.push(createHazard(kind, points.slice(startIndex, endIndex)));
     }
   });

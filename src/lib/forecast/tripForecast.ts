@@ -1,3 +1,4 @@
+import { getElement } from '../collections';
 import { getTripStatus, isInProgress, type TripStatus } from '../schedule/status';
 import {
   findCurrentDay,
@@ -39,15 +40,18 @@ export interface TripForecast extends DriveForecast {
   lastUpdatedAt: Timestamp | null;
 }
 
+/** A day without driving is covered if it is inside the horizon and follows a covered day. */
+function isDayCovered(days: DayForecast[], dayIndex: number): boolean {
+  const { segments, summary, isBeyondHorizon } = getElement(days, dayIndex);
+  if (segments.length > 0) return summary.dominant !== null;
+  return !isBeyondHorizon && isDayCovered(days, dayIndex - 1);
+}
+
 function getCoverage(days: DayForecast[]): Coverage | null {
-  const uncoveredDays = days.filter(
-    (day) => day.isBeyondHorizon || (day.points.length > 0 && !day.summary.dominant),
-  );
-  const [firstUncoveredDay] = uncoveredDays;
-  if (!firstUncoveredDay || !days.some((day) => day.summary.dominant)) return null;
-  const coveredDayCount = days.length - uncoveredDays.length;
-  const isPrefix = firstUncoveredDay.schedule.dayIndex === coveredDayCount;
-  return { coveredDayCount, dayCount: days.length, isPrefix };
+  const coveredDays = days.filter((_, dayIndex) => isDayCovered(days, dayIndex));
+  if (coveredDays.length === 0 || coveredDays.length === days.length) return null;
+  const isPrefix = coveredDays.every((day, dayIndex) => day === days[dayIndex]);
+  return { coveredDayCount: coveredDays.length, dayCount: days.length, isPrefix };
 }
 
 export function buildTripForecast(record: TripRecord, now: Timestamp): TripForecast {

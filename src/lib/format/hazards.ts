@@ -11,6 +11,8 @@ import { formatDateAndTime } from './times';
 import { formatDistance, formatDuration, formatShortLength } from './units';
 
 const DURATION_STEP_SECONDS = 5 * 60;
+/** A shorter distance from a stop can round to "0 mi". */
+const AT_STOP_METERS = 100;
 
 export const HAZARD_LABELS: Record<HazardKind, string> = {
   'freezing-rain': 'Freezing rain',
@@ -37,22 +39,30 @@ function formatLandmarkLocation({ kind, name }: Landmark): string {
   return `at ${isolateName(name ?? 'a tunnel')}`;
 }
 
+function getMetersToNearerStop({ segment, fraction }: ForecastPoint): number {
+  return Math.min(fraction, 1 - fraction) * (segment.route?.distanceMeters ?? 0);
+}
+
 /** Returns "at Vail", "after Vail" or "before Vail", for the nearer stop. */
-function formatStopLocation({ segment, fraction }: ForecastPoint): string {
-  const isNearStart = fraction <= 0.5;
-  const name = isolateName(isNearStart ? segment.from.name : segment.to.name);
-  if (fraction === 0 || fraction === 1) return `at ${name}`;
+function formatStopLocation(point: ForecastPoint): string {
+  const isNearStart = point.fraction <= 0.5;
+  const name = isolateName(isNearStart ? point.segment.from.name : point.segment.to.name);
+  if (getMetersToNearerStop(point) < AT_STOP_METERS) return `at ${name}`;
   return `${isNearStart ? 'after' : 'before'} ${name}`;
 }
 
 /** Returns "35 mi after Vail", "at Vail" or "Vail Pass · 10,662 ft". */
 export function formatPointPosition(point: ForecastPoint, locale: Locale): string {
-  const { landmark, fraction, segment } = point;
-  if (landmark)
-    return joinParts(formatLandmarkName(landmark), formatLandmarkHeight(landmark, locale));
-  const meters = Math.min(fraction, 1 - fraction) * (segment.route?.distanceMeters ?? 0);
+  const { landmark } = point;
+  if (landmark) {
+    return joinParts(
+      isolateName(formatLandmarkName(landmark)),
+      formatLandmarkHeight(landmark, locale),
+    );
+  }
+  const meters = getMetersToNearerStop(point);
   const location = formatStopLocation(point);
-  return meters === 0 ? location : `${formatDistance(meters, locale)} ${location}`;
+  return meters < AT_STOP_METERS ? location : `${formatDistance(meters, locale)} ${location}`;
 }
 
 /** Returns "Snow on Vail Pass", or "Snow" for a hazard without a landmark. */

@@ -5,6 +5,7 @@ import { getShare } from '../forecast/shares';
 import { buildTripForecast, type TripForecast } from '../forecast/tripForecast';
 import { previewOccurrence, type TripRecord } from '../forecast/tripRecord';
 import { findFirstStartDate } from '../schedule/recurrence';
+import { hasDeparted } from '../schedule/status';
 import { scheduleTrip } from '../schedule/tripSchedule';
 import { addDays, countDaysBetween } from '../time/calendar';
 import { DAY_MS, type IsoDate, type Timestamp } from '../time/units';
@@ -56,9 +57,7 @@ export function findBestDate(
   now: Timestamp,
 ): IsoDate | null {
   const [best] = sortBy(
-    candidates.filter(
-      ({ summary, schedule }) => summary.isComplete && schedule.departure.timestamp >= now,
-    ),
+    candidates.filter(({ summary, schedule }) => summary.isComplete && !hasDeparted(schedule, now)),
     ({ hazards }) => scoreHazards(hazards),
     getAdverseSeconds,
     ({ summary }) => -getShare(summary.shares, 'clear').seconds,

@@ -17,8 +17,13 @@ export function getTripStatus({ trip, schedule }: Occurrence, now: Timestamp): T
   return schedule.departure.timestamp < now + UPCOMING_WINDOW_MS ? 'upcoming' : 'future';
 }
 
+/** "Leaving now" at a rest stop can precede the first departure, so every segment is checked. */
+export function hasDeparted({ segments }: TripSchedule, now: Timestamp): boolean {
+  return segments.some(({ departure }) => departure.timestamp <= now);
+}
+
 export function isInProgress(schedule: TripSchedule, now: Timestamp): boolean {
-  return schedule.departure.timestamp <= now && now < schedule.endsAt;
+  return now < schedule.endsAt && hasDeparted(schedule, now);
 }
 
 /** Upcoming and future trips sort soonest first, past trips latest first. */

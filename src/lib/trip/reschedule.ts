@@ -16,10 +16,14 @@ export function setDepartTime(trip: Trip, dayIndex: number, departTime: ClockTim
   };
 }
 
-/** Also removes the stop's overrides from earlier occurrences, so the list stays bounded. */
+/**
+ * Also removes the stop's overrides from earlier occurrences, so the list stays bounded, and an
+ * identical one, so that one Undo reverts a double tap.
+ */
 export function addDepartureOverride(trip: Trip, override: DepartureOverride): Trip {
   const retainedOverrides = trip.departureOverrides.filter(
-    ({ stopId, date }) => stopId !== override.stopId || date === override.date,
+    ({ stopId, date, departsAt }) =>
+      stopId !== override.stopId || (date === override.date && departsAt !== override.departsAt),
   );
   return { ...trip, departureOverrides: [...retainedOverrides, override] };
 }
