@@ -9,6 +9,8 @@ import * as v from 'valibot';
 import type { Failure, FailureKind, Result } from '../lib/result';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+/** Open-Meteo's longest quota window. A far longer delay would overflow `setTimeout`. */
+const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
 
 /** Recognizes an API's own error responses. */
 type GetFailureKind = (response: AxiosResponse) => FailureKind | undefined;
@@ -19,7 +21,10 @@ function toFailure(error: unknown, getFailureKind?: GetFailureKind): Failure {
   if (!response)
     return { kind: code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'network' };
   if (response.status !== 429) return { kind: getFailureKind?.(response) ?? 'server' };
-  const retryAfterSeconds = Number(response.headers['retry-after']);
+  const retryAfterSeconds = Math.min(
+    Number(response.headers['retry-after']),
+    MAX_RETRY_AFTER_SECONDS,
+  );
   return retryAfterSeconds > 0
     ? { kind: 'rate-limited', retryAfterSeconds }
     : { kind: 'rate-limited' };

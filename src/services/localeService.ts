@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { Locale } from '../lib/settings/settings';
-import { isKnownTimeZone } from '../lib/time/zones';
+import { getFixedOffsetZone, isKnownTimeZone } from '../lib/time/zones';
 
 export function getDeviceLocale(): Locale {
   const [{ temperatureUnit, measurementSystem }] = getLocales();
@@ -12,6 +12,9 @@ export function getDeviceLocale(): Locale {
     uses24HourClock: uses24hourClock ?? false,
     // expo-localization numbers Sunday as 1.
     firstWeekday: ((firstWeekday ?? 1) - 1) % 7,
-    timeZone: timeZone && isKnownTimeZone(timeZone) ? timeZone : 'UTC',
+    timeZone:
+      timeZone && isKnownTimeZone(timeZone)
+        ? timeZone
+        : getFixedOffsetZone(-new Date().getTimezoneOffset() / 60),
   };
 }

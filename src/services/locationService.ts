@@ -6,6 +6,7 @@ import { MINUTE_MS } from '../lib/time/units';
 
 export type LocationFailure = 'refused' | 'unavailable';
 
+/** Neither method rejects. */
 export interface LocationService {
   /** Reads the permission without asking for it. */
   hasPermission(): Promise<boolean>;
@@ -16,30 +17,36 @@ export interface LocationService {
 const POSITION_TIMEOUT_MS = 8000;
 const LAST_KNOWN_LIMITS = { maxAge: 2 * MINUTE_MS, requiredAccuracy: 500 };
 
-async function readPosition(): Promise<Location.LocationObject | null> {
+async function readPosition(): Promise<Location.LocationObject> {
   const lastKnownPosition = await Location.getLastKnownPositionAsync(LAST_KNOWN_LIMITS);
   if (lastKnownPosition) return lastKnownPosition;
 
   // getCurrentPositionAsync has no timeout option and can hang indoors.
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => reject(new Error(`no position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
 }
 
-export const deviceLocationService: LocationService = {
-  async hasPermission() {
-    return (await Location.getForegroundPermissionsAsync()).granted;
-  },
+async function requestPosition(): Promise<Result<Coordinates, LocationFailure>> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (!granted) return { ok: false, failure: 'refused' };
+  const { coords } = await readPosition();
+  return { ok: true, value: { lat: coords.latitude, lon: coords.longitude } };
+}
 
-  async getCurrentPosition() {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { ok: false, failure: 'refused' };
-    // expo-location rejects while the phone's location services are switched off.
-    const position = await readPosition().catch(() => null);
-    if (!position) return { ok: false, failure: 'unavailable' };
-    return { ok: true, value: { lat: position.coords.latitude, lon: position.coords.longitude } };
-  },
+export const deviceLocationService: LocationService = {
+  hasPermission: () =>
+    Location.getForegroundPermissionsAsync().then(
+      ({ granted }) => granted,
+      () => false,
+    ),
+
+  // expo-location rejects while the phone's location services are switched off.
+  getCurrentPosition: () => requestPosition().catch(() => ({ ok: false, failure: 'unavailable' })),
 };

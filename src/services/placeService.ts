@@ -18,10 +18,17 @@ type SearchParameters = paths['/places']['get']['parameters']['query'];
 const responseSchema: GenericSchema<unknown, components['schemas']['Place'][]> =
   placeSuggestionsSchema;
 
+/** Half an emoji, as a length limit can leave. `encodeURIComponent` throws on it. */
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
 export function createPlaceService(backendClient: AxiosInstance): PlaceService {
   return {
     searchPlaces(query, origin) {
-      const params: SearchParameters = { q: query, lat: origin?.lat, lon: origin?.lon };
+      const params: SearchParameters = {
+        q: query.replace(LONE_SURROGATE, ''),
+        lat: origin?.lat,
+        lon: origin?.lon,
+      };
       return requestJson(backendClient, { url: '/places', params }, responseSchema);
     },
   };

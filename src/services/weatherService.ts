@@ -85,7 +85,7 @@ export function createWeatherService(client: AxiosInstance, apiKey?: string): We
         timezone: 'GMT',
         forecast_days: FORECAST_DAY_COUNT,
         past_days: PAST_DAY_COUNT,
-        apikey: apiKey,
+        apikey: apiKey || undefined,
       };
       const url = apiKey ? COMMERCIAL_URL : FREE_URL;
       const result = await requestJson(

@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Timestamp } from '../lib/time/units';
 
-/** A failure that stops the weather requests of every trip. */
+/** The failure of the latest weather request, when it concerns every trip. */
 export interface WeatherOutage {
   kind: 'unreachable' | 'rate-limited';
   retryAt: Timestamp;
-  /** Whether one request may try again. The outage stays on screen until it has succeeded. */
+  /** Whether the retry has started. The outage stays on screen until it has succeeded. */
   isRetryDue: boolean;
 }
 
@@ -20,6 +20,11 @@ export type ConnectionStore = StoreApi<ConnectionState>;
 
 export function isOffline({ isConnected, weatherOutage }: ConnectionState): boolean {
   return !isConnected || weatherOutage?.kind === 'unreachable';
+}
+
+/** Being unreachable stops no request, so a batch that always times out cannot block the rest. */
+export function canRequestWeather({ isConnected, weatherOutage }: ConnectionState): boolean {
+  return isConnected && (weatherOutage?.kind !== 'rate-limited' || weatherOutage.isRetryDue);
 }
 
 export function createConnectionStore(): ConnectionStore {

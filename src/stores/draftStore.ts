@@ -113,25 +113,26 @@ export function createDraftStore(
     },
 
     async saveDraft() {
-      const { draft, saveState } = get();
+      const { draft, initialDraft, saveState } = get();
       if (saveState === 'saving') return saveState;
       if (hasErrors(validateDraft(draft))) {
         set({ saveState: 'invalid' });
         return 'invalid';
       }
       set({ saveState: 'saving' });
-      try {
-        const { records, saveTrip } = trips.getState();
-        await saveTrip(
-          convertDraftToTrip(draft, records.get(draft.id)?.trip, clock.getNow()),
-          get().routes,
-        );
-        set({ saveState: 'saved' });
-        void refresh.getState().refreshTrip(draft.id);
-      } catch {
-        set({ saveState: 'failed' });
+      const { records, saveTrip } = trips.getState();
+      const trip = convertDraftToTrip(draft, records.get(draft.id)?.trip, clock.getNow());
+      const result = await saveTrip(trip, get().routes).then(
+        (): SaveState => 'saved',
+        (): SaveState => 'failed',
+      );
+      // Another draft can be opened while this one is being written.
+      if (get().initialDraft === initialDraft) set({ saveState: result });
+      if (result === 'saved') {
+        const getDraftRoutes = (): RouteCache => get().routes;
+        void refresh.getState().refreshTrip(trip.id, { mode: 'automatic', getDraftRoutes });
       }
-      return get().saveState;
+      return result;
     },
   }));
 }

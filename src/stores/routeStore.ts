@@ -8,7 +8,7 @@ import type { Services } from '../services/services';
 import type { ConnectionStore } from './connectionStore';
 import { setMapEntry } from './immutableMaps';
 
-const MAX_CONCURRENT_REQUESTS = 4;
+export const MAX_CONCURRENT_REQUESTS = 4;
 
 /** Requests routes for both stored trips and the editor's draft. */
 export interface RouteState {
@@ -35,8 +35,16 @@ export function createRouteStore(
     async function requestRoute({ from, to, routeKey }: Segment): Promise<CachedRoute | null> {
       const result = await routing.fetchRoute(from, to);
       if (result.ok) return { ...result.value, routedAt: clock.getNow() };
-      set({ failures: setMapEntry(get().failures, routeKey, result.failure.kind) });
+      // A route that was cut off by a disconnection is not unavailable: it loads on reconnect.
+      if (connection.getState().isConnected) {
+        set({ failures: setMapEntry(get().failures, routeKey, result.failure.kind) });
+      }
       return null;
+    }
+
+    function retainFailures(isRetained: (entry: [string, FailureKind]) => boolean): void {
+      const failures = new Map([...get().failures].filter(isRetained));
+      if (failures.size < get().failures.size) set({ failures });
     }
 
     return {
@@ -58,16 +66,10 @@ export function createRouteStore(
 
       clearFailures(segments) {
         const routeKeys = new Set(segments.map((segment) => segment.routeKey));
-        set({
-          failures: new Map([...get().failures].filter(([routeKey]) => !routeKeys.has(routeKey))),
-        });
+        retainFailures(([routeKey]) => !routeKeys.has(routeKey));
       },
 
-      clearTransientFailures() {
-        set({
-          failures: new Map([...get().failures].filter(([, kind]) => isPermanentFailure(kind))),
-        });
-      },
+      clearTransientFailures: () => retainFailures(([, kind]) => isPermanentFailure(kind)),
     };
   });
 }

@@ -7,7 +7,7 @@ import {
   createReturnTrip,
   type CopyContext,
 } from '../lib/trip/copies';
-import type { DepartureOverride, Trip } from '../lib/trip/model';
+import { isRepeating, type DepartureOverride, type Trip } from '../lib/trip/model';
 import {
   addDepartureOverride,
   removeDepartureOverride,
@@ -27,7 +27,7 @@ export interface TripCommands {
   duplicateTrip(trip: Trip): Promise<Trip>;
   makeReturnTrip(record: Pick<TripRecord, 'trip' | 'schedule'>): Promise<Trip>;
   makeReturnCommute(trip: Trip, departTime: ClockTime): Promise<Trip>;
-  /** Sets the start date, and the first day's `departTime` when one is given. */
+  /** Sets the start date, and the first day's `departTime` unless the trip repeats. */
   moveTrip(tripId: string, startDate: IsoDate, departTime?: ClockTime): Promise<void>;
   setDepartTime(tripId: string, dayIndex: number, departTime: ClockTime): Promise<void>;
   overrideDeparture(tripId: string, override: DepartureOverride): Promise<void>;
@@ -63,9 +63,12 @@ export function createTripCommands(
     makeReturnCommute: (trip, departTime) =>
       saveCopy((context) => createReturnCommute(trip, departTime, context)),
     moveTrip: (tripId, startDate, departTime) =>
-      updateTrip(tripId, (trip) =>
-        setStartDate(departTime ? setDepartTime(trip, 0, departTime) : trip, startDate),
-      ),
+      updateTrip(tripId, (trip) => {
+        const movedTrip = setStartDate(trip, startDate);
+        return departTime && !isRepeating(trip)
+          ? setDepartTime(movedTrip, 0, departTime)
+          : movedTrip;
+      }),
     setDepartTime: (tripId, dayIndex, departTime) =>
       updateTrip(tripId, (trip) => setDepartTime(trip, dayIndex, departTime)),
     overrideDeparture,

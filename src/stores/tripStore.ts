@@ -19,6 +19,7 @@ import { listCacheRanges } from '../lib/forecast/samplePoints';
 import {
   buildTripRecord,
   hasAnyLocation,
+  isRecordCurrent,
   listChangedSegments,
   type TripRecord,
 } from '../lib/forecast/tripRecord';
@@ -46,7 +47,7 @@ export interface TripState {
   saveTrip(trip: Trip, routes?: RouteCache): Promise<void>;
   updateTrip(tripId: string, update: (trip: Trip) => Trip): Promise<void>;
   deleteTrip(tripId: string): Promise<void>;
-  /** Rebuilds the sample points for the current occurrence and vehicle, with `routes` added. */
+  /** Rebuilds the sample points if `routes` are added, or the occurrence or vehicle has changed. */
   resampleTrip(tripId: string, routes?: RouteCache): Promise<void>;
   /** Caches `forecasts` and resamples the trips that pass their locations. */
   addForecasts(forecasts: LocationForecast[]): Promise<void>;
@@ -83,6 +84,11 @@ export function createTripStore(
         previous?.trip.startDate === trip.startDate &&
         getTripStatus({ trip, schedule: previous.schedule }, clock.getNow()) === 'past';
       return staysPast ? previous.vehicle : settings.getState().settings.vehicle;
+    }
+
+    function needsResampling(record: TripRecord): boolean {
+      const hasOtherVehicle = record.vehicle !== chooseVehicle(record.trip, record);
+      return hasOtherVehicle || !isRecordCurrent(record, clock.getNow());
     }
 
     /** The one path by which sample points are built and stored. */
@@ -135,7 +141,7 @@ export function createTripStore(
       resampleTrip: (tripId, routes) =>
         runExclusively(async () => {
           const record = get().records.get(tripId);
-          if (record) await storeTrip(record.trip, routes);
+          if (record && (routes || needsResampling(record))) await storeTrip(record.trip, routes);
         }),
 
       addForecasts: (forecasts) =>

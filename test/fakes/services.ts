@@ -1,5 +1,6 @@
 import type { Locale } from '../../src/lib/settings/settings';
 import type { Timestamp } from '../../src/lib/time/units';
+import type { WidgetTimeline } from '../../src/lib/widget/model';
 import { createPlaceService } from '../../src/services/placeService';
 import { createRoutingService } from '../../src/services/routingService';
 import type { Services } from '../../src/services/services';
@@ -32,7 +33,7 @@ export interface TestServices extends Services {
   network: FakeNetwork;
   storage: FakeStorage;
   location: FakeLocation;
-  widget: FakeWidget<unknown>;
+  widget: FakeWidget<WidgetTimeline>;
   /** What `openDatabase` resolves to. */
   database: TestConnection;
   /** What `getLocale` returns. */

@@ -57,6 +57,10 @@ export function getArrivalTimestamp(segment: Segment, etaOffsetSeconds: number):
   return segment.departure.timestamp + etaOffsetSeconds * SECOND_MS;
 }
 
+export function getForecastHour(segment: Segment, etaOffsetSeconds: number): Timestamp {
+  return getNearestHour(getArrivalTimestamp(segment, etaOffsetSeconds));
+}
+
 function buildSegmentPoints(
   segment: Segment,
   route: Route,
@@ -65,7 +69,7 @@ function buildSegmentPoints(
 ): SamplePoint[] {
   return listSamplePositions(route, segment.durationSeconds).map((position) => {
     const { lat, lon, etaOffsetSeconds, landmarkIndex } = position;
-    const forecastHour = getNearestHour(getArrivalTimestamp(segment, etaOffsetSeconds));
+    const forecastHour = getForecastHour(segment, etaOffsetSeconds);
     const source =
       cache.get(getLocationKey(position))?.get(forecastHour) ??
       previousPoints.find(

@@ -1,10 +1,12 @@
 import type { Segment, TripPlan } from '../schedule/daySchedule';
+import { findNextOccurrenceDate } from '../schedule/recurrence';
 import { scheduleTrip, type TripSchedule } from '../schedule/tripSchedule';
 import type { IsoDate, Timestamp } from '../time/units';
 import { getLocationKey, type ForecastCache } from '../weather/forecastCache';
 import { isInsideHorizon } from '../weather/horizon';
 import {
   buildSamplePoints,
+  getForecastHour,
   listSamplePoints,
   type SamplePoint,
   type SamplePointsBySegment,
@@ -40,6 +42,18 @@ export function previewOccurrence(
 ): TripRecord {
   const schedule = scheduleTrip(plan, startDate);
   return { ...plan, schedule, samplePoints: buildSamplePoints(schedule.segments, cache) };
+}
+
+/** Whether the schedule is that of the next occurrence at `now`, and the points have its hours. */
+export function isRecordCurrent(record: TripRecord, now: Timestamp): boolean {
+  const hasScheduledHours = (segment: Segment): boolean =>
+    (record.samplePoints.get(segment.id) ?? []).every(
+      (point) => point.forecastHour === getForecastHour(segment, point.etaOffsetSeconds),
+    );
+  return (
+    findNextOccurrenceDate(record, now) === record.schedule.startDate &&
+    record.schedule.segments.every(hasScheduledHours)
+  );
 }
 
 function isSamePoint(left: SamplePoint, right: SamplePoint | undefined): boolean {

@@ -9,11 +9,16 @@ export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }
 
+/** Returns the zone that is `utcOffsetHours` ahead of UTC, to the nearest hour. */
+export function getFixedOffsetZone(utcOffsetHours: number): string {
+  const hours = Math.round(utcOffsetHours);
+  // The names of these zones have the opposite sign.
+  return `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
+}
+
 /** Returns `timeZone`, or the fixed-offset zone at `lon` if the bundled zone data lacks it. */
 export function resolveTimeZone(timeZone: string, lon: number): string {
-  if (isKnownTimeZone(timeZone)) return timeZone;
-  const hoursWest = Math.round(-lon / 15);
-  return `Etc/GMT${hoursWest < 0 ? '-' : '+'}${Math.abs(hoursWest)}`;
+  return isKnownTimeZone(timeZone) ? timeZone : getFixedOffsetZone(lon / 15);
 }
 
 function getZone(timeZone: string): MomentZone {

@@ -27,7 +27,8 @@ export const placeSuggestionsSchema = v.array(
 );
 
 export const routeSchema = v.object({
-  polyline: v.pipe(v.string(), v.regex(/^[?-~]{2,}$/)),
+  // A character from ? to ^ ends a value, so any other last character means truncation.
+  polyline: v.pipe(v.string(), v.regex(/^[?-~]+[?-^]$/)),
   distanceMeters: nonNegativeInteger,
   durationSeconds: nonNegativeInteger,
   landmarks: v.array(

@@ -4,7 +4,7 @@ import { DAY_MS, floorTimestamp, HOUR_MS, type Timestamp } from '../time/units';
 export const FORECAST_DAY_COUNT = 16;
 export const PAST_DAY_COUNT = 1;
 
-const CERTAIN_WINDOW_MS = 7 * DAY_MS;
+export const CERTAIN_WINDOW_MS = 7 * DAY_MS;
 
 /** Returns the last forecast hour: 23:00 UTC on day +15. */
 export function getHorizonEnd(now: Timestamp): Timestamp {

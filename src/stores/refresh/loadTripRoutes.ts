@@ -1,21 +1,33 @@
 import createLimit from 'p-limit';
 
+import type { Segment } from '../../lib/schedule/daySchedule';
 import type { CachedRoute } from '../../lib/trip/route';
-import type { RouteStore } from '../routeStore';
+import { MAX_CONCURRENT_REQUESTS, type RouteStore } from '../routeStore';
 import type { TripStore } from '../tripStore';
 import type { LoadOutcome, ReportProgress } from './progress';
+import type { RefreshRequest } from './weatherLoader';
 
 /** Loads the trip's missing routes and stores each as it arrives, whatever happens to the others. */
 export async function loadTripRoutes(
   { trips, routes }: { trips: TripStore; routes: RouteStore },
   tripId: string,
+  { getDraftRoutes }: RefreshRequest,
   reportProgress: ReportProgress,
 ): Promise<LoadOutcome> {
   const { listLoadableSegments, loadRoute } = routes.getState();
-  const segments = listLoadableSegments(
-    trips.getState().records.get(tripId)?.schedule.segments ?? [],
-  );
-  if (segments.length === 0) return 'skipped';
+  const listSegments = (): Segment[] =>
+    listLoadableSegments(trips.getState().records.get(tripId)?.schedule.segments ?? []);
+  const routeKeys = [...new Set(listSegments().map((segment) => segment.routeKey))];
+  if (routeKeys.length === 0) return 'skipped';
+
+  // A queue for each trip keeps a long trip from filling the shared one, and lets a route be
+  // skipped when its stop was changed or its trip deleted while it waited.
+  const limitConcurrency = createLimit(MAX_CONCURRENT_REQUESTS);
+  async function loadRouteIfNeeded(routeKey: string): Promise<CachedRoute | null> {
+    const segment = listSegments().find((candidate) => candidate.routeKey === routeKey);
+    if (!segment) return null;
+    return getDraftRoutes?.().get(routeKey) ?? loadRoute(segment);
+  }
 
   // Routes that arrive during a write are stored together by the next one.
   const runExclusively = createLimit(1);
@@ -26,19 +38,18 @@ export async function loadTripRoutes(
   }
 
   let completedCount = 0;
-  reportProgress({ stage: 'routes', completedCount, totalCount: segments.length });
+  reportProgress({ stage: 'routes', completedCount, totalCount: routeKeys.length });
   const results = await Promise.allSettled(
-    segments.map(async (segment) => {
-      const route = await loadRoute(segment);
+    routeKeys.map(async (routeKey) => {
+      const route = await limitConcurrency(loadRouteIfNeeded, routeKey);
       completedCount += 1;
-      reportProgress({ stage: 'routes', completedCount, totalCount: segments.length });
-      if (route) unstoredRoutes.push([segment.routeKey, route]);
+      reportProgress({ stage: 'routes', completedCount, totalCount: routeKeys.length });
+      if (route) unstoredRoutes.push([routeKey, route]);
       await runExclusively(storeRoutes);
     }),
   );
   const rejection = results.find((result) => result.status === 'rejected');
   if (rejection) throw rejection.reason;
-  return segments.some(({ routeKey }) => routes.getState().failures.has(routeKey))
-    ? 'failed'
-    : 'loaded';
+  const { failures } = routes.getState();
+  return routeKeys.some((routeKey) => failures.has(routeKey)) ? 'failed' : 'loaded';
 }

@@ -38,7 +38,7 @@ interface Dependencies {
 }
 
 export function createRefreshStore(services: Services, dependencies: Dependencies): RefreshStore {
-  const { settings, connection, trips, routes } = dependencies;
+  const { connection, trips, routes } = dependencies;
   const loadWeather = createWeatherLoader(services, dependencies);
   const lastRuns = new Map<string, Promise<LoadOutcome>>();
 
@@ -49,24 +49,18 @@ export function createRefreshStore(services: Services, dependencies: Dependencie
     });
 
     function setError(tripId: string, error: RefreshError | null): void {
-      set({ errors: setMapEntry(get().errors, tripId, error) });
-    }
-
-    /** Stored points are out of date once a repeating trip moves on or the vehicle changes. */
-    async function resampleIfNeeded(tripId: string): Promise<void> {
-      const record = trips.getState().records.get(tripId);
-      const { vehicle } = settings.getState().settings;
-      if (record && (isRepeating(record.trip) || record.vehicle !== vehicle)) {
-        await trips.getState().resampleTrip(tripId);
-      }
+      const errors = setMapEntry(get().errors, tripId, error);
+      if (errors !== get().errors) set({ errors });
     }
 
     async function runRefresh(tripId: string, request: RefreshRequest): Promise<LoadOutcome> {
-      const setProgress = (progress: RefreshProgress | null): void =>
-        set({ progress: setMapEntry(get().progress, tripId, progress) });
+      function setProgress(tripProgress: RefreshProgress | null): void {
+        const progress = setMapEntry(get().progress, tripId, tripProgress);
+        if (progress !== get().progress) set({ progress });
+      }
       try {
-        await resampleIfNeeded(tripId);
-        const routeOutcome = await loadTripRoutes(dependencies, tripId, setProgress);
+        await trips.getState().resampleTrip(tripId);
+        const routeOutcome = await loadTripRoutes(dependencies, tripId, request, setProgress);
         const weatherOutcome =
           get().errors.get(tripId) === 'weather'
             ? 'failed'
@@ -103,11 +97,15 @@ export function createRefreshStore(services: Services, dependencies: Dependencie
       },
 
       async refreshAllTrips() {
+        routes.getState().clearTransientFailures();
+        // Resampling first puts a repeating trip in order by its next occurrence, and waits for no
+        // request. The trip's own run repeats and reports a failure.
+        const { records, resampleTrip } = trips.getState();
+        await Promise.allSettled([...records.keys()].map((tripId) => resampleTrip(tripId)));
         const { upcoming, future } = groupByStatus(
           [...trips.getState().records.values()],
           services.clock.getNow(),
         );
-        routes.getState().clearTransientFailures();
         const retryRun = retry.retryIfAllowed();
         await Promise.all([
           retryRun,

@@ -7,8 +7,9 @@ import type { Coordinates } from '../../lib/geo/coordinates';
 import { buildCandidates, listCandidateCacheRanges } from '../../lib/planning/startDates';
 import type { Failure } from '../../lib/result';
 import { MINUTE_MS, SECOND_MS, type Timestamp } from '../../lib/time/units';
+import type { RouteCache } from '../../lib/trip/route';
 import type { Services } from '../../services/services';
-import type { ConnectionStore, WeatherOutage } from '../connectionStore';
+import { canRequestWeather, type ConnectionStore, type WeatherOutage } from '../connectionStore';
 import type { TripStore } from '../tripStore';
 import type { LoadOutcome, ReportProgress } from './progress';
 
@@ -19,6 +20,8 @@ export interface RefreshRequest {
   mode: RefreshMode;
   /** Also loads the locations that other start dates need. */
   includesCandidates?: boolean;
+  /** Returns the editor's routes, some of which can arrive after Save was tapped. */
+  getDraftRoutes?: () => RouteCache;
 }
 
 export type LoadWeather = (
@@ -27,7 +30,7 @@ export type LoadWeather = (
   reportProgress: ReportProgress,
 ) => Promise<LoadOutcome>;
 
-/** Returns null for a failure that affects only its own request. */
+/** Returns null for a failure that concerns only its own request. */
 function toOutage({ kind, retryAfterSeconds = 0 }: Failure, now: Timestamp): WeatherOutage | null {
   const retryAt = now + Math.max(RETRY_DELAY_MS, retryAfterSeconds * SECOND_MS);
   if (kind === 'rate-limited') return { kind, retryAt, isRetryDue: false };
@@ -59,22 +62,20 @@ export function createWeatherLoader(
   }
 
   async function fetchBatches(
+    tripId: string,
     batches: Coordinates[][],
     reportProgress: ReportProgress,
   ): Promise<LoadOutcome> {
-    if (batches.length === 0) return 'loaded';
-    const { isConnected, weatherOutage } = connection.getState();
-    if (!isConnected || weatherOutage?.isRetryDue === false) return 'failed';
-
     let outcome: LoadOutcome = 'loaded';
     for (const [index, locations] of batches.entries()) {
+      if (!canRequestWeather(connection.getState())) return 'failed';
       reportProgress({ stage: 'weather', completedCount: index, totalCount: batches.length });
       const result = await weather.fetchForecasts(locations);
-      const outage = result.ok ? null : toOutage(result.failure, clock.getNow());
-      connection.setState({ weatherOutage: outage });
+      const weatherOutage = result.ok ? null : toOutage(result.failure, clock.getNow());
+      connection.setState({ weatherOutage });
+      if (!result.ok) outcome = 'failed';
+      if (!trips.getState().records.has(tripId)) break;
       if (result.ok) await trips.getState().addForecasts(result.value);
-      else outcome = 'failed';
-      if (outage?.kind === 'rate-limited') break;
     }
     return outcome;
   }
@@ -82,10 +83,11 @@ export function createWeatherLoader(
   return async (tripId, request, reportProgress) => {
     const { length: totalCount } = await listBatches(tripId, request);
     if (totalCount === 0) return 'skipped';
+    if (!canRequestWeather(connection.getState())) return 'failed';
     reportProgress({ stage: 'weather', completedCount: 0, totalCount });
     // Listed again, because a trip earlier in the queue can fetch the same locations.
     return runExclusively(async () =>
-      fetchBatches(await listBatches(tripId, request), reportProgress),
+      fetchBatches(tripId, await listBatches(tripId, request), reportProgress),
     );
   };
 }

@@ -1,5 +1,5 @@
 import type { ClockService } from '../../services/clockService';
-import type { ConnectionStore } from '../connectionStore';
+import type { ConnectionStore, WeatherOutage } from '../connectionStore';
 import { RETRY_DELAY_MS, type RefreshRequest } from './weatherLoader';
 
 export interface WeatherRetry {
@@ -10,16 +10,30 @@ export interface WeatherRetry {
   cancelRetry(): void;
 }
 
+/** Returns the request that loads everything that either of the two loads. */
+function mergeRequests(request: RefreshRequest, other = request): RefreshRequest {
+  return {
+    mode: request.mode === 'manual' ? 'manual' : other.mode,
+    includesCandidates: request.includesCandidates || other.includesCandidates,
+  };
+}
+
 export function createWeatherRetry(
   clock: ClockService,
   connection: ConnectionStore,
   runRequest: (tripId: string, request: RefreshRequest) => Promise<unknown>,
 ): WeatherRetry {
   const failedRequests = new Map<string, RefreshRequest>();
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let scheduledRetry:
+    { timer: ReturnType<typeof setTimeout>; outage: WeatherOutage | null } | undefined;
+
+  function cancelRetry(): void {
+    clearTimeout(scheduledRetry?.timer);
+    scheduledRetry = undefined;
+  }
 
   async function retryFailedRequests(): Promise<void> {
-    clearTimeout(timer);
+    cancelRetry();
     const { weatherOutage } = connection.getState();
     if (weatherOutage)
       connection.setState({ weatherOutage: { ...weatherOutage, isRetryDue: true } });
@@ -35,13 +49,15 @@ export function createWeatherRetry(
 
   return {
     scheduleRetry(tripId, request) {
-      failedRequests.set(tripId, { ...failedRequests.get(tripId), ...request });
+      failedRequests.set(tripId, mergeRequests(request, failedRequests.get(tripId)));
       const { isConnected, weatherOutage } = connection.getState();
       // Reconnecting starts a retry, so a disconnected phone needs no timer.
       if (!isConnected) return;
-      clearTimeout(timer);
+      // A running timer is kept: `retryAt` gives a wrong delay once the clock has been changed.
+      if (scheduledRetry?.outage === weatherOutage) return;
+      cancelRetry();
       const delayMs = weatherOutage ? weatherOutage.retryAt - clock.getNow() : RETRY_DELAY_MS;
-      timer = setTimeout(retryFailedRequests, delayMs);
+      scheduledRetry = { timer: setTimeout(retryFailedRequests, delayMs), outage: weatherOutage };
     },
 
     async retryIfAllowed() {
@@ -51,6 +67,6 @@ export function createWeatherRetry(
       if (!isRateLimited) await retryFailedRequests();
     },
 
-    cancelRetry: () => clearTimeout(timer),
+    cancelRetry,
   };
 }
