@@ -1,9 +1,10 @@
 import { sortBy } from '../collections';
 import { listCacheRanges } from '../forecast/samplePoints';
 import type { TripRecord } from '../forecast/tripRecord';
-import { scheduleNextOccurrence } from '../schedule/recurrence';
+import { findFirstStartDate } from '../schedule/recurrence';
 import { UPCOMING_WINDOW_MS } from '../schedule/status';
-import type { TripSchedule } from '../schedule/tripSchedule';
+import { scheduleTrip, type TripSchedule } from '../schedule/tripSchedule';
+import { addDays } from '../time/calendar';
 import type { Timestamp } from '../time/units';
 import { isRepeating } from '../trip/model';
 import type { CacheRange } from '../weather/forecastCache';
@@ -35,24 +36,31 @@ function getUpcomingStart({ schedule }: WidgetOccurrence): Timestamp {
   return schedule.departure.timestamp - UPCOMING_WINDOW_MS + 1;
 }
 
-/** Replaces each occurrence that has ended with its trip's next one, and sorts soonest first. */
-function advanceOccurrences(occurrences: WidgetOccurrence[], time: Timestamp): WidgetOccurrence[] {
-  const remainingOccurrences = occurrences.flatMap((occurrence) => {
-    const { record, schedule } = occurrence;
-    if (time < schedule.endsAt) return [occurrence];
-    if (!isRepeating(record.trip)) return [];
-    return [{ record, schedule: scheduleNextOccurrence(record, time) }];
-  });
-  return sortBy(remainingOccurrences, ({ schedule }) => schedule.departure.timestamp);
+/** Returns `occurrence`, or the first later one if it has ended at `time` and its trip repeats. */
+function advanceOccurrence(occurrence: WidgetOccurrence, time: Timestamp): WidgetOccurrence {
+  const { record } = occurrence;
+  let { schedule } = occurrence;
+  while (schedule.endsAt <= time && isRepeating(record.trip)) {
+    const startDate = findFirstStartDate(record.trip, addDays(schedule.startDate, 1));
+    schedule = scheduleTrip(record, startDate);
+  }
+  return schedule === occurrence.schedule ? occurrence : { record, schedule };
 }
 
-/** Returns consecutive periods from `now`. Each yields at least one entry, which bounds them. */
+/**
+ * Returns consecutive periods from `now`, at most one for each timeline entry. Repeating trips
+ * never end, so with them the periods stop at the forecast horizon.
+ */
 export function listWidgetPeriods(records: readonly TripRecord[], now: Timestamp): WidgetPeriod[] {
+  const timeLimit = records.some(({ trip }) => isRepeating(trip)) ? getHorizonEnd(now) : Infinity;
   const periods: WidgetPeriod[] = [];
   let queue = records.map((record) => ({ record, schedule: record.schedule }));
   let startsAt = now;
-  while (startsAt < Infinity && periods.length < MAX_WIDGET_ENTRY_COUNT) {
-    queue = advanceOccurrences(queue, startsAt);
+  while (startsAt < timeLimit && periods.length < MAX_WIDGET_ENTRY_COUNT) {
+    const remainingOccurrences = queue
+      .map((occurrence) => advanceOccurrence(occurrence, startsAt))
+      .filter(({ schedule }) => schedule.endsAt > startsAt);
+    queue = sortBy(remainingOccurrences, ({ schedule }) => schedule.departure.timestamp);
     const soonest = queue.slice(0, MAX_WIDGET_TRIP_COUNT);
     const occurrences = soonest.filter((occurrence) => getUpcomingStart(occurrence) <= startsAt);
     const endsAt = Math.min(

@@ -3,11 +3,10 @@ import type { TripForecast } from '../forecast/tripForecast';
 import { formatAge } from '../format/times';
 import type { Locale } from '../settings/settings';
 import { addDays } from '../time/calendar';
-import { DAY_MS, floorTimestamp, HOUR_MS, MINUTE_MS, type Timestamp } from '../time/units';
+import { floorTimestamp, HOUR_MS, MINUTE_MS, type Timestamp } from '../time/units';
 import { toLocalDate, toTimestamp } from '../time/zones';
+import { CERTAIN_WINDOW_MS } from '../weather/horizon';
 import { getCurrentDeparture, getLatestDisplayedTime } from './content';
-
-const CERTAIN_WINDOW_MS = 7 * DAY_MS;
 
 /** Ages grow on multiples of this interval, so trips with different fetch times share entries. */
 const AGE_UPDATE_INTERVAL_MS = 30 * MINUTE_MS;

@@ -10,6 +10,7 @@ import {
 } from '../../../test/builders';
 import { createRange } from '../collections';
 import type { TripRecord } from '../forecast/tripRecord';
+import { addDays } from '../time/calendar';
 import { DAY_MS, HOUR_MS } from '../time/units';
 import type { WidgetContent, WidgetTimeline } from './model';
 import { listWidgetCacheRanges } from './periods';
@@ -154,7 +155,7 @@ describe('buildWidgetTimeline', () => {
     const timeline = buildTimeline(records);
 
     assert(
-      property(integer({ min: NOW, max: NOW + 16 * DAY_MS }), (time) => {
+      property(integer({ min: NOW, max: NOW + 15 * DAY_MS }), (time) => {
         expect(getCurrentContent(timeline, time)).toEqual(
           buildTimeline(records, time).entries[0]?.content,
         );
@@ -162,10 +163,15 @@ describe('buildWidgetTimeline', () => {
     );
   });
 
-  it('has 100 entries for 200 repeating trips, and the last asks to open the app', () => {
-    const records = createRange(200).map((index) =>
-      buildRecord({ trip: buildTrip({ repeatDays: [index % 7] }) }),
-    );
+  it('asks to open the app after the first occurrence beyond the forecast horizon', () => {
+    expect(buildTimeline([commute]).entries.at(-1)).toMatchObject({
+      startsAt: parseDenverTime('2027-02-01 08:55'),
+      content: { trips: [], message: { title: 'Open Fairmile' } },
+    });
+  });
+
+  it('has 100 entries for 200 trips, and the last asks to open the app', () => {
+    const records = createRange(200).map((index) => buildRecordOn(addDays('2027-01-15', index)));
 
     const { entries } = buildTimeline(records);
 

@@ -51,7 +51,7 @@ function createForecastGetter(cache: ForecastCache): GetForecast {
 
 /**
  * Builds an entry for `now` and for each later instant at which the content changes. A timeline
- * that reaches the entry limit ends with a request to open the app, so no outdated trip remains.
+ * that is truncated ends with a request to open the app, so no outdated trip stays on display.
  */
 export function buildWidgetTimeline(
   { records, cache, locale, appearance }: WidgetSources,
