@@ -12,7 +12,7 @@ import { getDeviceLocale } from '../../src/services/localeService';
 import { SCREEN_MARGIN } from '../../src/theme/metrics';
 import { FONT_FAMILIES, TEXT_STYLES } from '../../src/theme/typography';
 import { previewTimelineStore } from './previewWidgetService';
-import { LockScreenWidget, MediumWidget, SmallWidget } from './previewWidgets';
+import { LockScreenWidget, MAX_WIDGET_WIDTH, MediumWidget, SmallWidget } from './previewWidgets';
 
 interface WidgetPreviewProps {
   now: Timestamp;
@@ -72,7 +72,12 @@ const CLOSE_BUTTON_AREA_HEIGHT = 56;
 const styles = StyleSheet.create({
   container: { flex: 1 },
   scrollView: { marginTop: CLOSE_BUTTON_AREA_HEIGHT },
-  content: { width: '100%', maxWidth: 404, alignSelf: 'center', padding: SCREEN_MARGIN },
+  content: {
+    width: '100%',
+    maxWidth: MAX_WIDGET_WIDTH + 2 * SCREEN_MARGIN,
+    alignSelf: 'center',
+    padding: SCREEN_MARGIN,
+  },
   clock: { alignItems: 'center', marginTop: 3, marginBottom: 10 },
   date: { ...TEXT_STYLES.subtitle, color: 'white' },
   time: { fontFamily: FONT_FAMILIES.semibold, fontSize: 84, lineHeight: 88, color: 'white' },

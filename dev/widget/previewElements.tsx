@@ -41,25 +41,33 @@ export function ConditionBadge({
   const svg = buildConditionSvg(trip, onConditions[trip.condition]);
   return (
     <View style={[styles.conditionBadge, { width: diameter, height: diameter, backgroundColor }]}>
-      <SvgXml xml={svg} width={diameter * 0.6} height={diameter * 0.6} />
+      <Icon svg={svg} size={diameter * 0.6} />
     </View>
   );
 }
 
-export function InlineIcon({ svg }: { svg: string }): JSX.Element {
+export function Icon({ svg, size = 14 }: { svg: string; size?: number }): JSX.Element {
   return (
     <View>
-      <SvgXml xml={svg} width={14} height={14} />
+      <SvgXml xml={svg} width={size} height={size} />
     </View>
   );
 }
 
-export function HazardBadge({ text }: { text: string }): JSX.Element {
+export function HazardBadge({
+  text,
+  lineCount,
+}: {
+  text: string;
+  lineCount?: number;
+}): JSX.Element {
   const { warning, warningFill } = useTheme();
   return (
     <View style={[styles.hazardBadge, { backgroundColor: warningFill }]}>
-      <InlineIcon svg={buildHazardSvg(warning)} />
-      <Label variant="hazard">{text}</Label>
+      <Icon svg={buildHazardSvg(warning)} />
+      <Label variant="hazard" lineCount={lineCount}>
+        {text}
+      </Label>
     </View>
   );
 }

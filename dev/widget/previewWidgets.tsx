@@ -2,13 +2,19 @@ import type { JSX, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { APP_URL, type WidgetContent, type WidgetTrip } from '../../src/lib/widget/model';
+import { SCREEN_MARGIN } from '../../src/theme/metrics';
 import { DARK_PALETTE } from '../../src/theme/palettes';
 import { getShadow, ThemeContext, useTheme } from '../../src/theme/useTheme';
-import { buildConditionSvg, buildHazardSvg } from '../../src/widgets/android/iconSvg';
-import { ConditionBadge, HazardBadge, InlineIcon, Label } from './previewElements';
+import {
+  buildConditionSvg,
+  buildHazardSvg,
+  buildRouteSvg,
+} from '../../src/widgets/android/iconSvg';
+import { getRowLayout } from '../../src/widgets/android/rowLayout';
+import { ConditionBadge, HazardBadge, Icon, Label } from './previewElements';
 
-/** The screen width from which a row's summary fits beside its hazard or temperatures. */
-const MIN_WIDE_SCREEN_WIDTH = 390;
+export const MAX_WIDGET_WIDTH = 364;
+
 const LOCK_SCREEN_PALETTE = { ...DARK_PALETTE, text: 'white', secondaryText: 'white' };
 
 interface WidgetProps {
@@ -30,9 +36,11 @@ function TripLinks({
   linkStyle,
   children,
 }: TripLinksProps): ReactNode {
+  const palette = useTheme();
   if (content.message) {
     return (
       <Pressable role="link" onPress={() => onOpenUrl(APP_URL)} style={styles.centered}>
+        {palette !== LOCK_SCREEN_PALETTE && <Icon svg={buildRouteSvg(palette.accent)} size={26} />}
         <Label variant="title">{content.message.title}</Label>
         <Label variant="detail" lineCount={2}>
           {content.message.body}
@@ -68,11 +76,15 @@ export function LockScreenWidget(props: WidgetProps): JSX.Element {
               <Label variant="title">{trip.name}</Label>
               <Label variant="detail">{trip.departure}</Label>
               <View style={styles.inline}>
-                <InlineIcon svg={buildConditionSvg(trip, 'white')} />
-                <View>
-                  <Label variant="detail">{trip.conditionLabel + (trip.hazard ? ' ·' : '')}</Label>
-                </View>
-                {trip.hazard && <InlineIcon svg={buildHazardSvg('white')} />}
+                <Icon svg={buildConditionSvg(trip, 'white')} />
+                {!trip.hasLandmark && (
+                  <View>
+                    <Label variant="detail">
+                      {trip.conditionLabel + (trip.hazard ? ' ·' : '')}
+                    </Label>
+                  </View>
+                )}
+                {trip.hazard && <Icon svg={buildHazardSvg('white')} />}
                 <Label variant="detail">{trip.hazard}</Label>
               </View>
               <Label variant="note">{trip.footnote}</Label>
@@ -85,7 +97,11 @@ export function LockScreenWidget(props: WidgetProps): JSX.Element {
 }
 
 function TripRow({ trip }: { trip: WidgetTrip }): JSX.Element {
-  const hasWideSummary = useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH || trip.hasWideSummary;
+  const widgetWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const { hasWideSummary, summaryVariant } = getRowLayout(
+    trip,
+    Math.min(widgetWidth, MAX_WIDGET_WIDTH),
+  );
   const value = (
     <View style={styles.rowValue}>
       {trip.hazard ? (
@@ -103,9 +119,7 @@ function TripRow({ trip }: { trip: WidgetTrip }): JSX.Element {
           <Label variant="title">{trip.name}</Label>
           {hasWideSummary && value}
         </View>
-        <Label variant="detail" lineCount={2}>
-          {trip.summary}
-        </Label>
+        <Label variant={summaryVariant}>{trip.summary}</Label>
       </View>
       {!hasWideSummary && value}
     </>
@@ -139,7 +153,7 @@ export function SmallWidget(props: WidgetProps): JSX.Element {
             <Label variant="title">{trip.name}</Label>
             <Label variant="detail">{trip.departure}</Label>
             {trip.hazard ? (
-              <HazardBadge text={trip.hazard} />
+              <HazardBadge text={trip.hazard} lineCount={2} />
             ) : (
               <Label variant="detail">{trip.conditionLabel}</Label>
             )}
@@ -174,5 +188,5 @@ const styles = StyleSheet.create({
   rowValue: { maxWidth: '60%' },
   small: { width: 166, minHeight: 166, padding: 16 },
   smallLink: { flexGrow: 1, alignItems: 'flex-start', gap: 4 },
-  smallHeader: { flexGrow: 1, alignSelf: 'stretch', paddingBottom: 4 },
+  smallHeader: { alignSelf: 'stretch', paddingBottom: 8 },
 });

@@ -38,6 +38,7 @@ describe('a trip on the widget', () => {
       conditionLabel: 'Clear',
       temperatures: '4° to 10°',
       hazard: null,
+      hasLandmark: false,
       summary: 'Fri 8:00 AM · Clear',
       hasWideSummary: false,
       footnote: null,

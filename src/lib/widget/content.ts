@@ -79,6 +79,7 @@ function buildWidgetTrip(forecast: TripForecast, time: Timestamp, locale: Locale
     conditionLabel,
     temperatures,
     hazard,
+    hasLandmark: Boolean(hazards[0]?.point.landmark),
     summary,
     hasWideSummary: summary.length + (hazard ?? temperatures ?? '').length > ROW_CHARACTER_COUNT,
     footnote: joinParts(age, notes) || null,

@@ -23,6 +23,8 @@ export interface WidgetTrip {
   temperatures: string | null;
   /** The worst hazard: "Snow on Vail Pass". */
   hazard: string | null;
+  /** Whether `hazard` names a landmark, and so needs a whole line of the lock screen widget. */
+  hasLandmark: boolean;
   /** The second line of a row: "Jan 22 3:00 PM · Rain · Less certain". */
   summary: string;
   /** Whether `summary` needs the row's full width, so the hazard moves beside the name. */

@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import {
   FlexWidget,
+  SvgWidget,
   type ClickActionProps,
   type FlexWidgetStyle,
   type HexColor,
@@ -9,13 +10,14 @@ import {
 import type { WidgetContent, WidgetMessage, WidgetTrip } from '../../lib/widget/model';
 import type { Palette } from '../../theme/palettes';
 import { ConditionBadge, getFontScale, HazardBadge, Label } from './elements';
+import { buildRouteSvg } from './iconSvg';
+import { getRowLayout } from './rowLayout';
 
 // react-native-android-widget calls these components as plain functions, outside React, so they
 // cannot use hooks or fragments, or return null. Sizes are in dp.
 
 const MIN_LIST_WIDTH = 230;
-/** The width from which a row's summary fits beside its hazard or temperatures. */
-const WIDE_LIST_WIDTH = 340;
+const TALL_CARD_HEIGHT = 170;
 const ROW_HEIGHT = 48;
 const PADDING_AND_FOOTER_HEIGHT = 36;
 
@@ -58,8 +60,8 @@ const ROW_STYLE: FlexWidgetStyle = {
 const FLEXIBLE_WIDTH_STYLE: FlexWidgetStyle = { width: 0, flex: 1 };
 const TRAILING_STYLE: FlexWidgetStyle = { ...FLEXIBLE_WIDTH_STYLE, alignItems: 'flex-end' };
 
-function TripRow({ trip, palette, isNarrow }: TripProps & { isNarrow: boolean }): JSX.Element {
-  const hasWideSummary = isNarrow || trip.hasWideSummary;
+function TripRow({ trip, palette, width }: TripProps & { width: number }): JSX.Element {
+  const { hasWideSummary, summaryVariant } = getRowLayout(trip, width / getFontScale());
   const value = trip.hazard ? (
     <HazardBadge text={trip.hazard} palette={palette} />
   ) : (
@@ -79,7 +81,7 @@ function TripRow({ trip, palette, isNarrow }: TripProps & { isNarrow: boolean })
           </FlexWidget>
           {hasWideSummary && <FlexWidget style={valueStyle}>{value}</FlexWidget>}
         </FlexWidget>
-        <Label text={trip.summary} variant="detail" palette={palette} />
+        <Label text={trip.summary} variant={summaryVariant} palette={palette} />
       </FlexWidget>
       {!hasWideSummary && value}
     </FlexWidget>
@@ -93,7 +95,6 @@ function TripList({
   height,
 }: LayoutProps): JSX.Element {
   const rowCount = Math.max(1, Math.floor((height - PADDING_AND_FOOTER_HEIGHT) / ROW_HEIGHT));
-  const isNarrow = width < WIDE_LIST_WIDTH * getFontScale();
   return (
     <FlexWidget
       clickAction="OPEN_APP"
@@ -102,7 +103,7 @@ function TripList({
     >
       <FlexWidget style={{ width: 'match_parent', height: 0, flex: 1 }}>
         {trips.slice(0, rowCount).map((trip) => (
-          <TripRow key={trip.url} trip={trip} palette={palette} isNarrow={isNarrow} />
+          <TripRow key={trip.url} trip={trip} palette={palette} width={width} />
         ))}
       </FlexWidget>
       {footer && (
@@ -116,27 +117,28 @@ function TripList({
   );
 }
 
-function TripCard({ trip, palette }: TripProps): JSX.Element {
+function TripCard({ trip, palette, isTall }: TripProps & { isTall: boolean }): JSX.Element {
+  const labelProps = { palette, maxLines: isTall ? 2 : 1 };
+  const name = <Label text={trip.name} variant="title" palette={palette} />;
+  const temperatures = (
+    <FlexWidget style={TRAILING_STYLE}>
+      {trip.temperatures && <Label text={trip.temperatures} variant="title" {...labelProps} />}
+    </FlexWidget>
+  );
   return (
     <FlexWidget {...getLinkProps(trip)} style={{ ...getContainerStyle(palette), flexGap: 3 }}>
-      <FlexWidget style={{ ...ROW_STYLE, marginBottom: 4 }}>
-        <ConditionBadge trip={trip} diameter={36} palette={palette} />
-        <FlexWidget style={TRAILING_STYLE}>
-          {trip.temperatures && (
-            <Label text={trip.temperatures} variant="title" palette={palette} maxLines={2} />
-          )}
-        </FlexWidget>
+      <FlexWidget style={ROW_STYLE}>
+        <ConditionBadge trip={trip} diameter={isTall ? 36 : 24} palette={palette} />
+        {isTall ? temperatures : name}
       </FlexWidget>
-      <Label text={trip.name} variant="title" palette={palette} />
-      <Label text={trip.departure} variant="detail" palette={palette} maxLines={2} />
+      {isTall && name}
+      <Label text={trip.departure} variant="detail" {...labelProps} />
       {trip.hazard ? (
-        <HazardBadge text={trip.hazard} palette={palette} />
+        <HazardBadge text={trip.hazard} {...labelProps} />
       ) : (
-        <Label text={trip.conditionLabel} variant="detail" palette={palette} />
+        <Label text={trip.conditionLabel} variant="detail" {...labelProps} />
       )}
-      {trip.footnote && (
-        <Label text={trip.footnote} variant="note" palette={palette} maxLines={2} />
-      )}
+      {trip.footnote && <Label text={trip.footnote} variant="note" {...labelProps} />}
     </FlexWidget>
   );
 }
@@ -148,6 +150,10 @@ function Message({ message, palette }: { message: WidgetMessage; palette: Palett
       accessibilityLabel={`${message.title}. ${message.body}`}
       style={getContainerStyle(palette)}
     >
+      <SvgWidget
+        svg={buildRouteSvg(palette.accent)}
+        style={{ width: 26, height: 26, marginBottom: 6 }}
+      />
       <Label text={message.title} variant="title" palette={palette} maxLines={2} />
       <Label text={message.body} variant="detail" palette={palette} maxLines={2} />
     </FlexWidget>
@@ -155,9 +161,11 @@ function Message({ message, palette }: { message: WidgetMessage; palette: Palett
 }
 
 export function AndroidWidgetLayout(props: LayoutProps): JSX.Element {
-  const { content, palette, width } = props;
+  const { content, palette, width, height } = props;
   const [firstTrip] = content.trips;
   if (content.message) return <Message message={content.message} palette={palette} />;
-  if (firstTrip && width < MIN_LIST_WIDTH) return <TripCard trip={firstTrip} palette={palette} />;
+  if (firstTrip && width < MIN_LIST_WIDTH) {
+    return <TripCard trip={firstTrip} palette={palette} isTall={height >= TALL_CARD_HEIGHT} />;
+  }
   return <TripList {...props} />;
 }

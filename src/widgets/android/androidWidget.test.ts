@@ -20,8 +20,9 @@ interface WidgetTree {
   children: WidgetTree[];
 }
 
-/** The sizes in dp of 2 × 2, 4 × 1 and 4 × 2 launcher cells. */
+/** The sizes in dp of 2 × 1, 2 × 2, 4 × 1 and 4 × 2 launcher cells. */
 const SIZES = {
+  compact: { width: 150, height: 110 },
   square: { width: 150, height: 200 },
   short: { width: 300, height: 110 },
   large: { width: 360, height: 200 },
@@ -90,6 +91,7 @@ describe.each(Object.entries(SIZES))('a %s widget', (_, size) => {
 });
 
 it.each([
+  ['compact', 'Ski|Fri 8:00 AM|Freezing rain'],
   ['square', '10°|Ski|Fri 8:00 AM|Freezing rain'],
   ['short', 'Ski|Freezing rain|Fri 8:00 AM · Clear|Updated 8:00 AM · Open-Meteo.com'],
   [
@@ -101,6 +103,7 @@ it.each([
 });
 
 it.each([
+  ['compact', ['fairmile://trips/ski']],
   ['square', ['fairmile://trips/ski']],
   ['short', ['fairmile://trips/ski']],
   ['large', ['fairmile://trips/ski', 'fairmile://trips/zoo', 'fairmile://trips/farm']],
@@ -112,6 +115,7 @@ it.each([
 });
 
 it.each([
+  ['compact', 'Farm|Fri 8:00 AM|No forecast yet'],
   ['square', 'Farm|Fri 8:00 AM|No forecast yet'],
   ['short', 'Farm|Fri 8:00 AM · No forecast yet'],
   ['large', 'Farm|Fri 8:00 AM · No forecast yet'],
@@ -120,6 +124,7 @@ it.each([
 });
 
 it.each([
+  ['compact', 'Zoo|Tomorrow 8:00 AM|Rain|24 hours old'],
   ['square', '10°|Zoo|Tomorrow 8:00 AM|Rain|24 hours old'],
   ['short', 'Zoo|10°|Tomorrow 8:00 AM · Rain|Updated 24 hours ago · Open-Meteo.com'],
   ['large', 'Zoo|Tomorrow 8:00 AM · Rain|10°|Updated 24 hours ago · Open-Meteo.com'],

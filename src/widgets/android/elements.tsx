@@ -58,7 +58,7 @@ export function ConditionBadge({ trip, diameter, palette }: ConditionBadgeProps)
   );
 }
 
-export function HazardBadge({ text, palette }: { text: string; palette: Palette }): JSX.Element {
+export function HazardBadge({ text, palette, maxLines }: Omit<LabelProps, 'variant'>): JSX.Element {
   return (
     <FlexWidget
       style={{
@@ -74,7 +74,7 @@ export function HazardBadge({ text, palette }: { text: string; palette: Palette 
         svg={buildHazardSvg(palette.warning)}
         style={{ width: 13, height: 13, marginRight: 4 }}
       />
-      <Label text={text} variant="hazard" palette={palette} />
+      <Label text={text} variant="hazard" palette={palette} maxLines={maxLines} />
     </FlexWidget>
   );
 }

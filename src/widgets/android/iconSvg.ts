@@ -6,6 +6,7 @@ import { __iconData as cloudLightning } from 'lucide-react-native/icons/cloud-li
 import { __iconData as cloudRain } from 'lucide-react-native/icons/cloud-rain';
 import { __iconData as minus } from 'lucide-react-native/icons/minus';
 import { __iconData as moon } from 'lucide-react-native/icons/moon';
+import { __iconData as route } from 'lucide-react-native/icons/route';
 import { __iconData as snowflake } from 'lucide-react-native/icons/snowflake';
 import { __iconData as sun } from 'lucide-react-native/icons/sun';
 import { __iconData as warningTriangle } from 'lucide-react-native/icons/triangle-exclamation-point';
@@ -38,6 +39,10 @@ function buildIconSvg(icon: LucideIconData, color: string): string {
 
 export function buildConditionSvg({ condition, isNight }: WidgetTrip, color: string): string {
   return buildIconSvg(condition === 'clear' && isNight ? moon : CONDITION_ICONS[condition], color);
+}
+
+export function buildRouteSvg(color: string): string {
+  return buildIconSvg(route, color);
 }
 
 export function buildHazardSvg(color: string): string {

@@ -53,8 +53,9 @@ export function IosWidgetLayout(
 
   const { content, palettes }: IosWidgetData = JSON.parse(props.json);
   const isLockScreen = environment.widgetFamily === 'accessoryRectangular';
+  const renderingMode = environment.widgetRenderingMode;
   // The lock screen and a tinted home screen discard hues, so an opaque fill would hide its text.
-  const hasFills = !isLockScreen && environment.widgetRenderingMode === 'fullColor';
+  const hasFills = !isLockScreen && renderingMode !== 'accented' && renderingMode !== 'vibrant';
   const palette = environment.colorScheme === 'dark' ? palettes.dark : palettes.light;
   const colors = hasFills ? palette : { text: 'white', secondaryText: 'white', warning: 'white' };
   const symbols = {
@@ -75,9 +76,13 @@ export function IosWidgetLayout(
     staleNote: { size: 11, weight: 'semibold', color: colors.warning },
   } as const;
 
-  function renderText(text: string | null, style: keyof typeof textStyles, lines = 1): ReactNode {
+  function renderText(
+    text: string | null,
+    style: keyof typeof textStyles,
+    lineCount = 1,
+  ): ReactNode {
     const { size, weight, color } = textStyles[style];
-    const fit = [lineLimit(lines), minimumScaleFactor(0.8)];
+    const fit = [lineLimit(lineCount), minimumScaleFactor(0.8)];
     return (
       <Text modifiers={fit.concat(font({ size, weight }), foregroundStyle(color))}>{text}</Text>
     );
@@ -99,7 +104,7 @@ export function IosWidgetLayout(
     );
   }
 
-  function renderHazard(hazard: string): ReactNode {
+  function renderHazard(hazard: string, lineCount = 1): ReactNode {
     const fill = background(palette.warningFill, shapes.roundedRectangle({ cornerRadius: 8 }));
     return (
       <HStack
@@ -107,7 +112,7 @@ export function IosWidgetLayout(
         modifiers={hasFills ? [padding({ horizontal: 7, vertical: 3 }), fill] : []}
       >
         <Image systemName="exclamationmark.triangle" size={11} color={colors.warning} />
-        {renderText(hazard, 'hazard')}
+        {renderText(hazard, 'hazard', lineCount)}
       </HStack>
     );
   }
@@ -147,7 +152,7 @@ export function IosWidgetLayout(
         <Spacer minLength={0} />
         {renderText(trip.name, 'title')}
         {renderText(trip.departure, 'detail')}
-        {trip.hazard ? renderHazard(trip.hazard) : renderText(trip.conditionLabel, 'detail')}
+        {trip.hazard ? renderHazard(trip.hazard, 2) : renderText(trip.conditionLabel, 'detail')}
         {renderText(trip.footnote, 'note', 2)}
       </VStack>
     );
@@ -160,7 +165,7 @@ export function IosWidgetLayout(
         {renderText(trip.departure, 'detail')}
         <HStack spacing={4}>
           {renderCondition(trip, 14)}
-          {renderText(trip.conditionLabel, 'detail')}
+          {!trip.hasLandmark && renderText(trip.conditionLabel, 'detail')}
           {trip.hazard && renderHazard(trip.hazard)}
         </HStack>
         {renderText(trip.footnote, 'note')}
@@ -171,6 +176,9 @@ export function IosWidgetLayout(
   function renderList({ trips, message, footer }: WidgetContent): ReactNode {
     return (
       <VStack alignment="leading" spacing={0}>
+        {message && !isLockScreen && (
+          <Image systemName="car" color={palette.accent} modifiers={[padding({ bottom: 6 })]} />
+        )}
         {message && renderText(message.title, 'title')}
         {message && renderText(message.body, 'detail', 2)}
         {trips.map(renderRow)}

@@ -3,6 +3,7 @@ import { runInNewContext } from 'node:vm';
 
 import {
   buildForecast,
+  buildLandmark,
   buildLocale,
   buildTrip,
   NOW,
@@ -79,6 +80,7 @@ const SKI: RecordOptions = { trip: buildTrip({ id: 'ski', name: 'Ski' }), weathe
 const LAKE: RecordOptions = { trip: buildTrip({ id: 'lake', name: 'Lake' }), weather: () => 'fog' };
 const HOME: RecordOptions = { trip: buildTrip({ id: 'home', name: 'Home' }), weather: () => null };
 const OLD_LAKE: RecordOptions = { ...LAKE, fetchedAt: NOW - 9 * HOUR_MS };
+const PASS: RecordOptions = { routes: [{ landmarks: [buildLandmark()] }], weather: () => 'snow' };
 const FAMILIES: WidgetFamily[] = ['systemSmall', 'systemMedium', 'accessoryRectangular'];
 
 it('passes each entry to WidgetKit with its date and with props that UserDefaults can store', async () => {
@@ -115,6 +117,7 @@ it.each<[WidgetFamily, string, RecordOptions[], string]>([
   ['systemSmall', 'no forecast', [HOME], 'Home|Fri 8:00 AM|No forecast yet'],
   ['systemSmall', 'an old forecast', [OLD_LAKE], '10°|Lake|Fri 8:00 AM|Fog|9 hours old'],
   ['accessoryRectangular', 'the first trip', [SKI, LAKE], 'Ski|Fri 8:00 AM|Clear|Snow'],
+  ['accessoryRectangular', 'a pass', [PASS], 'Ski weekend|Fri 8:00 AM|Snow on Vail Pass'],
   ['accessoryRectangular', 'no forecast', [HOME], 'Home|Fri 8:00 AM|No forecast yet'],
   ['accessoryRectangular', 'an old forecast', [OLD_LAKE], 'Lake|Fri 8:00 AM|Fog|9 hours old'],
   ['systemMedium', 'no forecast', [HOME], 'Home|Fri 8:00 AM · No forecast yet'],
