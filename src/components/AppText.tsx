@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '../theme/palettes';
+import {
+  COMPACT_FONT_SCALE,
+  FONT_FAMILIES,
+  TEXT_STYLES,
+  type FontWeight,
+  type TextVariant,
+} from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Gives every digit the same width, for numbers in a column. */
+  isNumeric?: boolean;
+  /** Limits text scaling, for text inside something of a fixed size. */
+  isCompact?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'text',
+  align,
+  isNumeric,
+  isCompact,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const palette = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={isCompact || variant === 'display' ? COMPACT_FONT_SCALE : undefined}
+      style={[
+        TEXT_STYLES[variant],
+        { color: palette[color], textAlign: align, flexShrink: 1 },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isNumeric && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** The secondary line under a title. */
+export function Caption(props: AppTextProps): ReactElement {
+  return <AppText variant="caption" color="secondaryText" {...props} />;
+}

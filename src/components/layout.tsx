@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the remaining space of its parent. */
+  fills?: boolean;
+}
+
+export function Column({ gap, fills, style, ...props }: StackProps): ReactElement {
+  return <View style={[gap && { gap: SPACING[gap] }, fills && { flex: 1 }, style]} {...props} />;
+}
+
+export function Row({ wraps, style, ...props }: StackProps & { wraps?: boolean }): ReactElement {
+  return (
+    <Column
+      style={[{ flexDirection: 'row', alignItems: 'center' }, wraps && { flexWrap: 'wrap' }, style]}
+      {...props}
+    />
+  );
+}
+
+/** Whether a small phone or large text leaves too little width for side-by-side layouts. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 350;
+}
