@@ -125,6 +125,19 @@ impl LocalPlane {
         }
     }
 
+    /// Returns the box that extends `radius_meters` from the origin in each direction.
+    pub fn get_bounds(&self, radius_meters: f64) -> Bounds {
+        let Coordinates { lat, lon } = self.origin;
+        let lat_radius = radius_meters / METERS_PER_DEGREE;
+        let lon_radius = radius_meters / self.meters_per_lon_degree;
+        Bounds {
+            south: lat - lat_radius,
+            west: lon - lon_radius,
+            north: lat + lat_radius,
+            east: lon + lon_radius,
+        }
+    }
+
     pub fn project(&self, point: Coordinates) -> Coord {
         Coord {
             x: (point.lon - self.origin.lon) * self.meters_per_lon_degree,

@@ -6,7 +6,8 @@ use fast_paths::{FastGraph, InputGraph};
 use petgraph::algo::kosaraju_scc;
 use petgraph::graph::DiGraph;
 
-use super::edges::{EdgeList, RoadNetwork, split_ways};
+use super::RoadNetwork;
+use super::edges::{EdgeList, split_ways};
 use super::graph::{Edge, RoadGraph};
 use crate::geometry::Bounds;
 

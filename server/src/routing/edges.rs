@@ -4,26 +4,12 @@ use std::collections::{BTreeMap, HashMap};
 
 use geo::{LineString, Simplify};
 
-use super::Pass;
 use super::graph::{Direction, Edge, JunctionId};
-use super::profile::{Control, Intersection, Road, RoadNode, compute_cost, measure_length};
+use super::profile::{Control, Road, RoadNode, compute_cost, measure_length};
+use super::{Pass, RoadNetwork};
 use crate::geometry::{LocalPlane, PackedCoordinates};
-use crate::osm::NodeTable;
 
 const SIMPLIFICATION_METERS: f64 = 10.0;
-
-/// The roads of the extracts. `controls` and `passes` are keyed by node id.
-pub struct RoadNetwork {
-    pub ways: Vec<Way>,
-    pub nodes: NodeTable,
-    pub controls: HashMap<i64, Control>,
-    pub passes: HashMap<i64, Pass>,
-}
-
-pub struct Way {
-    pub node_ids: Vec<i64>,
-    pub road: Road,
-}
 
 /// The fields correspond to those of `RoadGraph`.
 #[derive(Default)]
@@ -35,8 +21,10 @@ pub struct EdgeList {
     pub tunnel_names: BTreeMap<u32, String>,
 }
 
-pub fn split_ways(network: RoadNetwork) -> EdgeList {
-    let intersections = find_intersections(&network);
+pub fn split_ways(mut network: RoadNetwork) -> EdgeList {
+    network.join_ways();
+    network.sort_ways();
+    let intersections = network.find_intersections();
     let mut splitter = Splitter {
         network: &network,
         junction_ids: HashMap::new(),
@@ -63,19 +51,6 @@ pub fn split_ways(network: RoadNetwork) -> EdgeList {
         }
     }
     splitter.output
-}
-
-fn find_intersections(network: &RoadNetwork) -> Vec<Intersection> {
-    let mut intersections = vec![Intersection::default(); network.nodes.count_nodes()];
-    for way in &network.ways {
-        for (position, &id) in way.node_ids.iter().enumerate() {
-            if let Some((index, _)) = network.nodes.find_node(id) {
-                let is_endpoint = position == 0 || position == way.node_ids.len() - 1;
-                intersections[index].add_road(&way.road, is_endpoint);
-            }
-        }
-    }
-    intersections
 }
 
 struct Splitter<'a> {

@@ -88,15 +88,19 @@ impl Edge {
     }
 
     pub fn list_directions(&self) -> impl Iterator<Item = DirectedEdge<'_>> {
-        Direction::BOTH.into_iter().filter_map(move |direction| {
-            let index = direction as usize;
-            Some(DirectedEdge {
-                edge: self,
-                direction,
-                source: self.junctions[index],
-                target: self.junctions[1 - index],
-                cost: self.costs[index]?,
-            })
+        Direction::BOTH
+            .into_iter()
+            .filter_map(|direction| self.to_directed(direction))
+    }
+
+    fn to_directed(&self, direction: Direction) -> Option<DirectedEdge<'_>> {
+        let index = direction as usize;
+        Some(DirectedEdge {
+            edge: self,
+            direction,
+            source: self.junctions[index],
+            target: self.junctions[1 - index],
+            cost: self.costs[index]?,
         })
     }
 }
@@ -117,10 +121,21 @@ impl RoadGraph {
         target: JunctionId,
     ) -> Option<DirectedEdge<'_>> {
         let lower = source.min(target) as usize;
-        self.edges[self.edge_offsets[lower] as usize..self.edge_offsets[lower + 1] as usize]
-            .iter()
-            .flat_map(Edge::list_directions)
-            .filter(|directed| directed.source == source && directed.target == target)
-            .min_by_key(|directed| directed.cost.weight)
+        let indexes = self.edge_offsets[lower] as usize..self.edge_offsets[lower + 1] as usize;
+        let mut lightest: Option<DirectedEdge> = None;
+        for edge in &self.edges[indexes] {
+            let direction = if edge.junctions[0] == source {
+                Direction::Forward
+            } else {
+                Direction::Backward
+            };
+            if let Some(directed) = edge.to_directed(direction)
+                && (directed.source, directed.target) == (source, target)
+                && lightest.is_none_or(|other| directed.cost.weight < other.cost.weight)
+            {
+                lightest = Some(directed);
+            }
+        }
+        lightest
     }
 }

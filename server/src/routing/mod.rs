@@ -8,15 +8,16 @@ mod build;
 mod edges;
 mod graph;
 mod landmarks;
+mod network;
 pub mod profile;
 mod route;
 mod router;
 mod snap;
 
 pub use build::build_graph;
-pub use edges::{RoadNetwork, Way};
 pub use graph::RoadGraph;
 pub use landmarks::Pass;
+pub use network::{RoadNetwork, Way};
 pub use route::Route;
 pub use router::{RouteError, Router};
 pub use snap::EdgeIndex;

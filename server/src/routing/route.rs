@@ -80,7 +80,8 @@ impl Leg<'_> {
 }
 
 pub fn describe_route(graph: &RoadGraph, legs: &[Leg]) -> Route {
-    let mut points = Vec::from_iter(legs.first().map(|leg| leg.get_first_point(graph)));
+    let mut points = Vec::with_capacity(legs.iter().map(|leg| leg.directed.edge.shape.len()).sum());
+    points.extend(legs.first().map(|leg| leg.get_first_point(graph)));
     for leg in legs {
         leg.append_points(graph, &mut points);
     }

@@ -1,8 +1,6 @@
 //! Finds the best path between two stops.
 
-use std::num::NonZero;
-use std::sync::{Mutex, MutexGuard, PoisonError};
-use std::thread::available_parallelism;
+use std::sync::{Mutex, PoisonError};
 
 use fast_paths::PathCalculator;
 use itertools::Itertools;
@@ -15,8 +13,6 @@ use crate::geometry::Coordinates;
 const MAX_SNAP_METERS: f64 = 5000.0;
 /// How much further a stop may move to leave a fragment: out of a car park, but not off an island.
 const MAX_FRAGMENT_EXIT_METERS: f64 = 1000.0;
-/// A calculator takes 72 bytes per junction, and a request holds one only while it searches.
-const MAX_CALCULATORS: usize = 2;
 
 #[derive(Debug, PartialEq, thiserror::Error)]
 pub enum RouteError {
@@ -31,22 +27,18 @@ pub enum RouteError {
 pub struct Router {
     graph: RoadGraph,
     index: EdgeIndex,
-    calculators: Vec<Mutex<PathCalculator>>,
+    /// Shared by all threads: it takes 72 bytes per junction, and a request holds it only to search.
+    calculator: Mutex<PathCalculator>,
 }
 
 impl Router {
     pub fn new(graph: RoadGraph) -> Self {
         let index = EdgeIndex::new(&graph);
-        let calculator_count = available_parallelism()
-            .map_or(1, NonZero::get)
-            .min(MAX_CALCULATORS);
-        let calculators = (0..calculator_count)
-            .map(|_| Mutex::new(fast_paths::create_calculator(&graph.hierarchy)))
-            .collect();
+        let calculator = Mutex::new(fast_paths::create_calculator(&graph.hierarchy));
         Self {
             graph,
             index,
-            calculators,
+            calculator,
         }
     }
 
@@ -120,8 +112,11 @@ impl Router {
         };
         let sources = list_first_legs().map(|leg| (leg.directed.target as usize, leg.get_weight()));
         let targets = list_last_legs().map(|leg| (leg.directed.source as usize, leg.get_weight()));
+        // Every search resets the calculator first, so a poisoned one is still usable.
         let path = self
-            .lock_calculator()
+            .calculator
+            .lock()
+            .unwrap_or_else(PoisonError::into_inner)
             .calc_path_multiple_sources_and_targets(
                 &self.graph.hierarchy,
                 sources.collect(),
@@ -142,18 +137,5 @@ impl Router {
         }
         legs.push(list_last_legs().find(|leg| leg.directed.source as usize == path.get_target())?);
         Some(legs)
-    }
-
-    fn lock_calculator(&self) -> MutexGuard<'_, PathCalculator> {
-        let idle = self
-            .calculators
-            .iter()
-            .find_map(|calculator| calculator.try_lock().ok());
-        // Every search resets the calculator first, so a poisoned one is still usable.
-        idle.unwrap_or_else(|| {
-            self.calculators[0]
-                .lock()
-                .unwrap_or_else(PoisonError::into_inner)
-        })
     }
 }

@@ -2,17 +2,18 @@
 
 use geo::{Coord, Vector2DOps};
 use itertools::Itertools;
-use rstar::primitives::{GeomWithData, Rectangle};
-use rstar::{AABB, RTree};
+use static_aabb2d_index::{StaticAABB2DIndex, StaticAABB2DIndexBuilder};
 
 use super::graph::{Edge, EdgeKind, RoadGraph};
-use crate::geometry::{Coordinates, LocalPlane};
+use crate::geometry::{Bounds, Coordinates, LocalPlane};
 
 /// A stop above a tunnel belongs to a surface road, unless that is this much further away.
 const TUNNEL_PENALTY_METERS: f64 = 500.0;
+/// Most stops are beside a road, so the search starts small and widens.
+const SEARCH_RADII_METERS: [f64; 4] = [20.0, 150.0, 1000.0, f64::INFINITY];
 
-/// One bounding box for each edge that a stop can be on.
-pub struct EdgeIndex(RTree<GeomWithData<Rectangle<[f32; 3]>, u32>>);
+/// The bounding box of each edge in degrees, in a packed R-tree.
+pub struct EdgeIndex(StaticAABB2DIndex<f32>);
 
 /// A position on an edge.
 #[derive(Clone, Copy)]
@@ -27,57 +28,56 @@ pub struct Snap<'a> {
     pub distance_meters: f64,
 }
 
+impl Snap<'_> {
+    fn get_penalized_distance(&self) -> f64 {
+        match self.edge.kind {
+            EdgeKind::Tunnel => self.distance_meters + TUNNEL_PENALTY_METERS,
+            _ => self.distance_meters,
+        }
+    }
+}
+
 impl EdgeIndex {
     pub fn new(graph: &RoadGraph) -> Self {
-        let boxes = (0..)
-            .zip(&graph.edges)
-            .filter(|(_, edge)| edge.kind != EdgeKind::Ferry)
-            .map(|(index, edge)| {
-                let shape = graph.get_shape(edge).iter();
-                let points = shape
-                    .map(|point| point.unpack().to_cartesian())
-                    .collect_vec();
-                GeomWithData::new(AABB::from_points(&points).into(), index)
-            });
-        Self(RTree::bulk_load(boxes.collect()))
+        let mut builder = StaticAABB2DIndexBuilder::new(graph.edges.len());
+        for edge in &graph.edges {
+            let points = graph.get_shape(edge).iter().map(|point| point.unpack());
+            let bounds = Bounds::from_points(points).expect("an edge has two or more points");
+            let [west, south, east, north] = to_corners(bounds);
+            builder.add(west, south, east, north);
+        }
+        Self(builder.build().expect("every edge has a box"))
     }
 
-    /// Returns the nearest position within `radius_meters` on an edge that `is_eligible` accepts.
+    /// Returns the nearest position within `max_meters` on a road that `is_eligible` accepts.
     pub fn snap_stop<'a>(
         &self,
         graph: &'a RoadGraph,
         stop: Coordinates,
-        radius_meters: f64,
+        max_meters: f64,
         is_eligible: impl Fn(&Edge) -> bool,
     ) -> Option<Snap<'a>> {
         let plane = LocalPlane::new(stop);
-        let mut best = None;
-        let mut best_score = f64::INFINITY;
-        for (entry, box_distance) in self
-            .0
-            .nearest_neighbor_iter_with_distance_2(stop.to_cartesian())
-        {
-            if f64::from(box_distance.sqrt()) > best_score.min(radius_meters) {
-                break;
-            }
-            let edge = &graph.edges[entry.data as usize];
-            if !is_eligible(edge) {
-                continue;
-            }
-            let snap = project_origin(graph, edge, &plane);
-            let penalty = if edge.kind == EdgeKind::Tunnel {
-                TUNNEL_PENALTY_METERS
-            } else {
-                0.0
-            };
-            if snap.distance_meters <= radius_meters && snap.distance_meters + penalty < best_score
-            {
-                best_score = snap.distance_meters + penalty;
-                best = Some(snap);
-            }
-        }
-        best
+        SEARCH_RADII_METERS.into_iter().find_map(|radius| {
+            let [west, south, east, north] = to_corners(plane.get_bounds(radius.min(max_meters)));
+            self.0
+                .query(west, south, east, north)
+                .into_iter()
+                .map(|index| &graph.edges[index])
+                .filter(|edge| edge.kind != EdgeKind::Ferry && is_eligible(edge))
+                .map(|edge| project_origin(graph, edge, &plane))
+                .filter(|snap| snap.distance_meters <= max_meters)
+                .min_by(|a, b| {
+                    a.get_penalized_distance()
+                        .total_cmp(&b.get_penalized_distance())
+                })
+                .filter(|snap| snap.get_penalized_distance() <= radius)
+        })
     }
+}
+
+fn to_corners(bounds: Bounds) -> [f32; 4] {
+    [bounds.west, bounds.south, bounds.east, bounds.north].map(|degrees| degrees as f32)
 }
 
 /// Returns the position on `edge` that is nearest to the origin of `plane`.
@@ -90,15 +90,16 @@ fn project_origin<'a>(graph: &RoadGraph, edge: &'a Edge, plane: &LocalPlane) -> 
     let (mut offset_meters, mut length_meters) = (0.0, 0.0);
     for (index, (start, end)) in points.tuple_windows::<(Coord, Coord)>().enumerate() {
         let vector = end - start;
-        let fraction = divide_or_zero(-start.dot_product(vector), vector.magnitude_squared());
+        let squared_length = vector.magnitude_squared();
+        let fraction = divide_or_zero(-start.dot_product(vector), squared_length);
         let fraction = fraction.clamp(0.0, 1.0);
-        let distance = (start + vector * fraction).magnitude();
+        let distance = (start + vector * fraction).magnitude_squared().sqrt();
         if distance < distance_meters {
             (segment_index, segment_fraction) = (index, fraction);
             distance_meters = distance;
-            offset_meters = length_meters + fraction * vector.magnitude();
+            offset_meters = length_meters + fraction * squared_length.sqrt();
         }
-        length_meters += vector.magnitude();
+        length_meters += squared_length.sqrt();
     }
 
     let (start, end) = (

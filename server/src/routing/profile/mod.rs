@@ -12,7 +12,7 @@ pub use cost::{Intersection, RoadNode, compute_cost, measure_length};
 
 /// Highway classes in ascending order of right of way.
 #[derive(Clone, Copy, Debug, Default, PartialEq, Eq, PartialOrd, Ord)]
-enum RoadClass {
+pub(super) enum RoadClass {
     #[default]
     Ferry,
     Track,
@@ -28,9 +28,9 @@ enum RoadClass {
 }
 
 /// What the profile needs to know about a way that cars can use.
-#[derive(Clone, Debug)]
+#[derive(Clone, Debug, PartialEq)]
 pub struct Road {
-    class: RoadClass,
+    pub(super) class: RoadClass,
     /// Indexed by [`Direction`]. `None` against a one-way.
     speeds_kmh: [Option<f32>; 2],
     has_speed_limit: bool,
@@ -69,6 +69,11 @@ impl Road {
             kind,
             tunnel_name: name.filter(|_| kind == EdgeKind::Tunnel).map(Box::from),
         })
+    }
+
+    /// A ferry's duration applies to one way, so ferries stay separate.
+    pub(super) fn can_join(&self, other: &Self) -> bool {
+        self == other && self.kind != EdgeKind::Ferry
     }
 }
 
