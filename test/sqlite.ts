@@ -40,14 +40,12 @@ export async function openTestConnection(fileBytes?: Uint8Array): Promise<TestCo
     },
 
     async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
-      const statement = database.prepare(checkStatement(sql), parameters);
-      try {
-        const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
-        return rows;
-      } finally {
-        statement.free();
-      }
+      const [{ columns = [], values = [] } = {}] = database.exec(checkStatement(sql), parameters);
+      return values.map((rowValues) => {
+        const row: Record<string, unknown> = {};
+        columns.forEach((column, index) => (row[column] = rowValues[index]));
+        return row as Row;
+      });
     },
 
     async withTransactionAsync(task) {

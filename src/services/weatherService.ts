@@ -8,7 +8,11 @@ import { SECOND_MS } from '../lib/time/units';
 import { getCondition } from '../lib/weather/condition';
 import { getLocationKey, roundLocation } from '../lib/weather/forecastCache';
 import { FORECAST_DAY_COUNT, PAST_DAY_COUNT } from '../lib/weather/horizon';
-import type { HourlyWeather, LocationForecast } from '../lib/weather/hourlyWeather';
+import {
+  isMeasurementArray,
+  type HourlyWeather,
+  type LocationForecast,
+} from '../lib/weather/hourlyWeather';
 import { requestJson } from './http';
 
 export interface WeatherService {
@@ -20,7 +24,7 @@ const FREE_URL = 'https://api.open-meteo.com/v1/forecast';
 const COMMERCIAL_URL = 'https://customer-api.open-meteo.com/v1/forecast';
 const RECENT_HOUR_COUNT = 6;
 
-const seriesSchema = v.array(v.nullable(v.number()));
+const seriesSchema = v.custom<(number | null)[]>(isMeasurementArray);
 
 const VARIABLE_SCHEMAS = {
   temperature_2m: seriesSchema,

@@ -1,30 +1,27 @@
 import { DAY_MS, type Timestamp } from '../../lib/time/units';
 import type { CachedForecast, CacheRange, ForecastCache } from '../../lib/weather/forecastCache';
 import { UNKNOWN_WEATHER, type LocationForecast } from '../../lib/weather/hourlyWeather';
-import { insertRows, type SqlConnection } from '../sql';
+import type { SqlConnection } from '../sql';
 import { decodeWeather, encodeWeather } from './weatherPayload';
 
-interface CacheRow {
-  location_key: string;
-  forecast_hour: Timestamp;
-  payload: string;
-  fetched_at: Timestamp;
-}
+type HourColumns = [forecastHour: Timestamp, payload: string, fetchedAt: Timestamp];
 
 export async function insertForecasts(
   connection: SqlConnection,
   forecasts: LocationForecast[],
   fetchedAt: Timestamp,
 ): Promise<void> {
-  const rows = forecasts.flatMap(({ locationKey, hours }) =>
-    hours.map(({ forecastHour, weather }) => ({
-      location_key: locationKey,
-      forecast_hour: forecastHour,
-      payload: encodeWeather(weather),
-      fetched_at: fetchedAt,
-    })),
-  );
-  await insertRows(connection, 'forecast_cache', rows);
+  // One statement for each location lets the app draw frames between them.
+  for (const { locationKey, hours } of forecasts) {
+    const payloadsByHour = Object.fromEntries(
+      hours.map(({ forecastHour, weather }) => [forecastHour, encodeWeather(weather)]),
+    );
+    await connection.runAsync(
+      `INSERT OR REPLACE INTO forecast_cache (location_key, fetched_at, forecast_hour, payload)
+       SELECT ?, ?, CAST(key AS INTEGER), value FROM json_each(?)`,
+      [locationKey, fetchedAt, JSON.stringify(payloadsByHour)],
+    );
+  }
 }
 
 /** Skips corrupt rows, so that the next refresh fetches them again. */
@@ -32,20 +29,25 @@ export async function selectForecasts(
   connection: SqlConnection,
   ranges: CacheRange[],
 ): Promise<ForecastCache> {
-  // CROSS JOIN fixes the join order: one primary key search for each range.
-  const rows = await connection.getAllAsync<CacheRow>(
-    `SELECT forecast_cache.* FROM json_each(?) CROSS JOIN forecast_cache
-     WHERE location_key = value ->> 'locationKey'
-       AND forecast_hour BETWEEN value ->> 'firstHour' AND value ->> 'lastHour'`,
+  // A range can hold hundreds of hours, which load faster as one JSON value than as rows.
+  const rows = await connection.getAllAsync<{ locationKey: string; hours: string }>(
+    `SELECT value ->> 'locationKey' AS locationKey, (
+       SELECT json_group_array(json_array(forecast_hour, payload, fetched_at))
+       FROM forecast_cache
+       WHERE location_key = value ->> 'locationKey'
+         AND forecast_hour BETWEEN value ->> 'firstHour' AND value ->> 'lastHour'
+     ) AS hours
+     FROM json_each(?)`,
     [JSON.stringify(ranges)],
   );
   const cache = new Map<string, Map<Timestamp, CachedForecast>>();
   for (const row of rows) {
-    const weather = decodeWeather(row.payload);
-    if (!weather) continue;
-    const hours = cache.get(row.location_key) ?? new Map<Timestamp, CachedForecast>();
-    hours.set(row.forecast_hour, { weather, fetchedAt: row.fetched_at });
-    cache.set(row.location_key, hours);
+    const hours = cache.get(row.locationKey) ?? new Map<Timestamp, CachedForecast>();
+    for (const [forecastHour, payload, fetchedAt] of JSON.parse(row.hours) as HourColumns[]) {
+      const weather = decodeWeather(payload);
+      if (weather) hours.set(forecastHour, { weather, fetchedAt });
+    }
+    if (hours.size > 0) cache.set(row.locationKey, hours);
   }
   return cache;
 }

@@ -1,26 +1,9 @@
-import * as v from 'valibot';
-
 import { getCondition } from '../../lib/weather/condition';
-import type { HourlyWeather } from '../../lib/weather/hourlyWeather';
+import { isMeasurementArray, type HourlyWeather } from '../../lib/weather/hourlyWeather';
 
 // A payload is a JSON array, a fifth the size of an object. Only append to its fields.
 
-const measurement = v.nullable(v.number());
-
-const payloadSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.tuple([
-    measurement,
-    measurement,
-    measurement,
-    measurement,
-    measurement,
-    measurement,
-    v.number(),
-    v.number(),
-  ]),
-);
+const REQUIRED_FIELD_COUNT = 8;
 
 export function encodeWeather(weather: HourlyWeather): string {
   return JSON.stringify([
@@ -35,18 +18,27 @@ export function encodeWeather(weather: HourlyWeather): string {
   ]);
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
 /** Returns null for a corrupt payload. */
 export function decodeWeather(payload: string): HourlyWeather | null {
-  const { success, output: fields } = v.safeParse(payloadSchema, payload);
-  if (!success) return null;
+  const fields = parseJson(payload);
+  if (!isMeasurementArray(fields) || fields.length < REQUIRED_FIELD_COUNT) return null;
+  const weatherCode = fields[0] ?? null;
   return {
-    condition: getCondition(fields[0]),
-    weatherCode: fields[0],
-    temperatureC: fields[1],
-    precipProbability: fields[2],
-    precipitationMm: fields[3],
-    gustKmh: fields[4],
-    visibilityMeters: fields[5],
+    condition: getCondition(weatherCode),
+    weatherCode,
+    temperatureC: fields[1] ?? null,
+    precipProbability: fields[2] ?? null,
+    precipitationMm: fields[3] ?? null,
+    gustKmh: fields[4] ?? null,
+    visibilityMeters: fields[5] ?? null,
     hasRecentPrecipitation: fields[6] === 1,
     isNight: fields[7] === 1,
   };

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../memoize';
 import type { DaySchedule, Segment } from '../schedule/daySchedule';
 import type { Vehicle } from '../settings/settings';
 import type { Timestamp } from '../time/units';
@@ -19,13 +20,18 @@ export interface SegmentForecast extends DriveForecast {
   points: ForecastPoint[];
 }
 
-export interface DayForecast extends DriveForecast {
-  schedule: DaySchedule;
+interface DayWeather extends DriveForecast {
   segments: SegmentForecast[];
   points: ForecastPoint[];
   /** The points of the segments that are not driven. Empty once the day has ended. */
   remainingPoints: ForecastPoint[];
+}
+
+export interface DayForecast extends DayWeather {
+  schedule: DaySchedule;
   hasEnded: boolean;
+  /** Whether enough points are known for `summary` to describe the day. */
+  hasForecast: boolean;
   isBeyondHorizon: boolean;
   isLessCertain: boolean;
 }
@@ -37,10 +43,12 @@ export interface DayForecastContext {
   hasEnded: boolean;
 }
 
-export function buildDayForecast(
+function buildDayWeather(
   schedule: DaySchedule,
-  { samplePoints, vehicle, now, hasEnded }: DayForecastContext,
-): DayForecast {
+  samplePoints: SamplePointsBySegment,
+  vehicle: Vehicle,
+  hasEnded: boolean,
+): DayWeather {
   const segments = schedule.segments.map((segment): SegmentForecast => {
     const points = buildForecastPoints(segment, samplePoints.get(segment.id) ?? [], vehicle);
     const hazards = hasEnded || segment.isDriven ? [] : findHazards(points);
@@ -48,13 +56,35 @@ export function buildDayForecast(
   });
   const points = segments.flatMap((segment) => segment.points);
   const remainingPoints = hasEnded ? [] : points.filter((point) => !point.segment.isDriven);
-  const summary = summarizeWeather(points);
+  const hazards = findHazards(remainingPoints);
+  return { segments, points, remainingPoints, summary: summarizeWeather(points), hazards };
+}
+
+/** Memoized, because forecasts are rebuilt every minute and for each entry of the widget. */
+const getDayWeather = memoizeByObject(buildDayWeather);
+
+/** A new trip can find a few of its locations in the cache, because another trip passes them. */
+function isMostlyFetched(points: ForecastPoint[], horizonEnd: Timestamp): boolean {
+  const fetchedCount = points.filter((point) => point.fetchedAt !== null).length;
+  const missingCount = points.filter(
+    (point) => point.fetchedAt === null && getNearestHour(point.time.timestamp) <= horizonEnd,
+  ).length;
+  return fetchedCount >= missingCount;
+}
+
+export function buildDayForecast(
+  schedule: DaySchedule,
+  { samplePoints, vehicle, now, hasEnded }: DayForecastContext,
+): DayForecast {
+  const weather = getDayWeather(schedule, samplePoints, vehicle, hasEnded);
+  const { segments, points, remainingPoints, summary, hazards } = weather;
 
   const departsAt = schedule.segments[0]?.departure.timestamp ?? schedule.startsAt;
   const isDistant = isLessCertain(departsAt, now);
   // The weather models end up to two days before the horizon, and later hours come back null.
   const isBeyondModels = isDistant && points.some((point) => point.fetchedAt !== null);
-  const isBeyondRequests = getNearestHour(departsAt) > getHorizonEnd(now);
+  const horizonEnd = getHorizonEnd(now);
+  const isBeyondRequests = getNearestHour(departsAt) > horizonEnd;
 
   return {
     schedule,
@@ -62,8 +92,9 @@ export function buildDayForecast(
     points,
     remainingPoints,
     summary,
-    hazards: findHazards(remainingPoints),
+    hazards,
     hasEnded,
+    hasForecast: summary.dominant !== null && isMostlyFetched(points, horizonEnd),
     isBeyondHorizon: !summary.dominant && (isBeyondRequests || isBeyondModels),
     isLessCertain: isDistant,
   };

@@ -10,12 +10,12 @@ import { scheduleTrip } from '../schedule/tripSchedule';
 import { toLocalTime } from '../time/zones';
 import {
   buildSamplePoints,
-  getSampleOffsets,
   listCacheRanges,
   listSamplePoints,
   type SamplePoint,
   type SamplePointsBySegment,
 } from './samplePoints';
+import { getSampleOffsets } from './samplePositions';
 
 function listPoints(options: RecordOptions): SamplePoint[] {
   return listSamplePoints(buildRecord(options).samplePoints);

@@ -1,24 +1,12 @@
-import { createRange, sortBy } from '../collections';
-import type { Coordinates } from '../geo/coordinates';
-import { getPositionAt } from '../geo/path';
+import { groupBy } from '../collections';
 import type { Segment } from '../schedule/daySchedule';
 import { SECOND_MS, type Timestamp } from '../time/units';
-import { getRoutePath, type Route } from '../trip/route';
 import { getLocationKey, type CacheRange, type ForecastCache } from '../weather/forecastCache';
 import { getNearestHour } from '../weather/horizon';
 import { UNKNOWN_WEATHER, type HourlyWeather } from '../weather/hourlyWeather';
+import { listSamplePositions, type SamplePosition } from './samplePositions';
 
-const SAMPLE_INTERVAL_SECONDS = 30 * 60;
-const MAX_SAMPLE_COUNT = 20;
-
-interface SamplePosition extends Coordinates {
-  /** Driving time from the segment's start. */
-  etaOffsetSeconds: number;
-  /** Index in the route's `landmarks`. A landmark has a forecast but no share. */
-  landmarkIndex: number | null;
-}
-
-export interface SamplePoint extends SamplePosition {
+export interface SamplePoint extends Omit<SamplePosition, 'locationKey'> {
   forecastHour: Timestamp;
   /** Null when no forecast has been fetched for this location and hour. */
   fetchedAt: Timestamp | null;
@@ -27,31 +15,6 @@ export interface SamplePoint extends SamplePosition {
 
 /** Each routed segment's points in driving order, by segment id. */
 export type SamplePointsBySegment = ReadonlyMap<string, SamplePoint[]>;
-
-/** Returns the driving time, in seconds, at each of a segment's sample points. */
-export function getSampleOffsets(durationSeconds: number): number[] {
-  const sampleCount = Math.ceil(durationSeconds / SAMPLE_INTERVAL_SECONDS) + 1;
-  const intervalSeconds =
-    sampleCount > MAX_SAMPLE_COUNT
-      ? durationSeconds / (MAX_SAMPLE_COUNT - 1)
-      : SAMPLE_INTERVAL_SECONDS;
-  return createRange(Math.min(sampleCount, MAX_SAMPLE_COUNT)).map((index) =>
-    Math.min(durationSeconds, Math.round(index * intervalSeconds)),
-  );
-}
-
-function listSamplePositions(route: Route, durationSeconds: number): SamplePosition[] {
-  const path = getRoutePath(route);
-  const samples = getSampleOffsets(durationSeconds).map((etaOffsetSeconds): SamplePosition => {
-    const { lat, lon } = getPositionAt(path, etaOffsetSeconds / durationSeconds);
-    return { lat, lon, etaOffsetSeconds, landmarkIndex: null };
-  });
-  const landmarks = route.landmarks.map(({ lat, lon, distanceMeters }, landmarkIndex) => {
-    const fraction = Math.min(1, distanceMeters / Math.max(1, route.distanceMeters));
-    return { lat, lon, etaOffsetSeconds: Math.round(fraction * durationSeconds), landmarkIndex };
-  });
-  return sortBy([...samples, ...landmarks], (position) => position.etaOffsetSeconds);
-}
 
 export function getArrivalTimestamp(segment: Segment, etaOffsetSeconds: number): Timestamp {
   return segment.departure.timestamp + etaOffsetSeconds * SECOND_MS;
@@ -63,19 +26,17 @@ export function getForecastHour(segment: Segment, etaOffsetSeconds: number): Tim
 
 function buildSegmentPoints(
   segment: Segment,
-  route: Route,
   cache: ForecastCache,
-  previousPoints: SamplePoint[],
+  previousPointsByHour: ReadonlyMap<Timestamp, SamplePoint[]>,
 ): SamplePoint[] {
-  return listSamplePositions(route, segment.durationSeconds).map((position) => {
-    const { lat, lon, etaOffsetSeconds, landmarkIndex } = position;
+  return listSamplePositions(segment).map((position) => {
+    const { lat, lon, locationKey, etaOffsetSeconds, landmarkIndex } = position;
     const forecastHour = getForecastHour(segment, etaOffsetSeconds);
     const source =
-      cache.get(getLocationKey(position))?.get(forecastHour) ??
-      previousPoints.find(
-        (point) =>
-          point.forecastHour === forecastHour && getLocationKey(point) === getLocationKey(position),
-      );
+      cache.get(locationKey)?.get(forecastHour) ??
+      previousPointsByHour
+        .get(forecastHour)
+        ?.find((point) => getLocationKey(point) === locationKey);
     const { fetchedAt = null, weather = UNKNOWN_WEATHER } = source ?? {};
     return { lat, lon, etaOffsetSeconds, landmarkIndex, forecastHour, fetchedAt, weather };
   });
@@ -93,15 +54,12 @@ export function buildSamplePoints(
   const fetchedPoints = listSamplePoints(previousPoints).filter(
     (point) => point.fetchedAt !== null,
   );
-  const pointsBySegment = new Map<string, SamplePoint[]>();
-  for (const segment of segments) {
-    if (!segment.route) continue;
-    pointsBySegment.set(
-      segment.id,
-      buildSegmentPoints(segment, segment.route, cache, fetchedPoints),
-    );
-  }
-  return pointsBySegment;
+  const previousPointsByHour = groupBy(fetchedPoints, (point) => point.forecastHour);
+  return new Map(
+    segments
+      .filter((segment) => segment.route)
+      .map((segment) => [segment.id, buildSegmentPoints(segment, cache, previousPointsByHour)]),
+  );
 }
 
 export function listSamplePoints(pointsBySegment: SamplePointsBySegment): SamplePoint[] {
@@ -110,9 +68,10 @@ export function listSamplePoints(pointsBySegment: SamplePointsBySegment): Sample
 
 /** Returns the cache rows that `segments` read when shifted up to `earlierMs` or `laterMs`. */
 export function listCacheRanges(segments: Segment[], earlierMs = 0, laterMs = 0): CacheRange[] {
-  return listSamplePoints(buildSamplePoints(segments, new Map())).map((point) => ({
-    locationKey: getLocationKey(point),
-    firstHour: point.forecastHour - earlierMs,
-    lastHour: point.forecastHour + laterMs,
-  }));
+  return segments.flatMap((segment) =>
+    listSamplePositions(segment).map(({ locationKey, etaOffsetSeconds }) => {
+      const forecastHour = getForecastHour(segment, etaOffsetSeconds);
+      return { locationKey, firstHour: forecastHour - earlierMs, lastHour: forecastHour + laterMs };
+    }),
+  );
 }

@@ -103,6 +103,48 @@ test('a day without any route is not covered', () => {
   expect(coverage).toEqual({ coveredDayCount: 2, dayCount: 3, isPrefix: false });
 });
 
+describe('with only some points fetched', () => {
+  test.each([
+    [1, false],
+    [2, true],
+  ])('a day with %d of its 4 points has a forecast: %s', (fetchedCount, expected) => {
+    const forecast = buildForecast({
+      routes: [90],
+      weather: (_, index) => (index < fetchedCount ? 'clear' : null),
+    });
+
+    expect(forecast).toMatchObject({ hasForecast: expected, days: [{ hasForecast: expected }] });
+  });
+
+  test('a day with too few of them is not covered, and keeps their hazards', () => {
+    const trip = buildTrip({ days: buildDays(2) });
+
+    const { coverage, hazards } = buildForecast({
+      trip,
+      routes: [10, 60],
+      weather: ['clear', 'clear', 'snow', null, null],
+    });
+
+    expect(coverage).toEqual({ coveredDayCount: 1, dayCount: 2, isPrefix: true });
+    expect(hazards).toMatchObject([{ kind: 'snow' }]);
+  });
+
+  test('points beyond the horizon do not count as missing', () => {
+    const trip = buildTrip({
+      startDate: '2027-01-28',
+      days: [buildDay(undefined, { departTime: '16:00' })],
+    });
+
+    const forecast = buildForecast({
+      trip,
+      routes: [300],
+      weather: createClearWeatherBefore('2027-01-29'),
+    });
+
+    expect(forecast.hasForecast).toBe(true);
+  });
+});
+
 test('a time between stops is in the zone of the stop before it', () => {
   const trip = buildTrip({ days: [buildDay([PLACES.denver, PLACES.omaha])] });
 

@@ -32,6 +32,8 @@ export interface TripForecast extends DriveForecast {
   totals: DriveTotals;
   /** The weather of the drive still ahead. */
   remainingSummary: WeatherSummary;
+  /** Whether any day has a forecast. */
+  hasForecast: boolean;
   /** Null when every day has a forecast, or none has. */
   coverage: Coverage | null;
   isBeyondHorizon: boolean;
@@ -42,8 +44,8 @@ export interface TripForecast extends DriveForecast {
 
 /** A day without driving is covered if it is inside the horizon and follows a covered day. */
 function isDayCovered(days: DayForecast[], dayIndex: number): boolean {
-  const { segments, summary, isBeyondHorizon } = getElement(days, dayIndex);
-  if (segments.length > 0) return summary.dominant !== null;
+  const { segments, hasForecast, isBeyondHorizon } = getElement(days, dayIndex);
+  if (segments.length > 0) return hasForecast;
   return !isBeyondHorizon && isDayCovered(days, dayIndex - 1);
 }
 
@@ -77,6 +79,7 @@ export function buildTripForecast(record: TripRecord, now: Timestamp): TripForec
     summary: summarizeWeather(days.flatMap((day) => day.points)),
     remainingSummary: summarizeWeather(remainingPoints),
     hazards: sortHazards(days.flatMap((day) => day.hazards)),
+    hasForecast: days.some((day) => day.hasForecast),
     coverage: getCoverage(days),
     isBeyondHorizon: days.every((day) => day.isBeyondHorizon || day.segments.length === 0),
     isLessCertain: days.every((day) => day.isLessCertain),

@@ -4,6 +4,7 @@ import { listCacheRanges } from '../forecast/samplePoints';
 import { getShare } from '../forecast/shares';
 import { buildTripForecast, type TripForecast } from '../forecast/tripForecast';
 import { previewOccurrence, type TripRecord } from '../forecast/tripRecord';
+import { scheduleDay } from '../schedule/daySchedule';
 import { findFirstStartDate } from '../schedule/recurrence';
 import { hasDeparted } from '../schedule/status';
 import { scheduleTrip } from '../schedule/tripSchedule';
@@ -27,13 +28,24 @@ export function listCandidateDates(record: TripRecord, now: Timestamp): IsoDate[
   return dates;
 }
 
-/** Returns the cache rows that the candidate dates read, at any departure hour. */
+/** Returns the cache rows that `buildCandidates` reads. */
+export function listPlannedTimeCacheRanges(record: TripRecord, now: Timestamp): CacheRange[] {
+  return listCandidateDates(record, now).flatMap((date) =>
+    listCacheRanges(scheduleTrip(record, date).segments),
+  );
+}
+
+/** Returns the cache rows that the candidate dates read, at any departure hour of the first day. */
 export function listCandidateCacheRanges(record: TripRecord, now: Timestamp): CacheRange[] {
   const dates = listCandidateDates(record, now);
   const [firstDate, lastDate] = [dates.at(0), dates.at(-1)];
   if (!firstDate || !lastDate) return [];
   const laterMs = (countDaysBetween(firstDate, lastDate) + 1) * DAY_MS;
-  return listCacheRanges(scheduleTrip(record, firstDate).segments, DAY_MS, laterMs);
+  const laterDays = dates.flatMap((date) => scheduleTrip(record, date).days.slice(1));
+  return [
+    ...listCacheRanges(scheduleDay(record, firstDate, 0).segments, DAY_MS, laterMs),
+    ...laterDays.flatMap((day) => listCacheRanges(day.segments)),
+  ];
 }
 
 export function buildCandidates(

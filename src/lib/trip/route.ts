@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { decodePath, type Path } from '../geo/path';
+import { memoizeByObject } from '../memoize';
 import type { Timestamp } from '../time/units';
 
 /** A mountain pass, or the entrance of a long tunnel. */
@@ -29,11 +30,5 @@ export function getRouteKey(from: Coordinates, to: Coordinates): string {
   return `${from.lat},${from.lon};${to.lat},${to.lon}`;
 }
 
-const decodedPaths = new WeakMap<Route, Path>();
-
-/** Memoized, because every candidate date and hour samples the same routes. */
-export function getRoutePath(route: Route): Path {
-  const path = decodedPaths.get(route) ?? decodePath(route.polyline);
-  decodedPaths.set(route, path);
-  return path;
-}
+/** Memoized, because the map slices a route once for each of its conditions. */
+export const getRoutePath = memoizeByObject((route: Route): Path => decodePath(route.polyline));

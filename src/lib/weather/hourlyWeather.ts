@@ -33,3 +33,10 @@ export interface LocationForecast {
   locationKey: string;
   hours: { forecastHour: Timestamp; weather: HourlyWeather }[];
 }
+
+/** Used in place of a schema, which would allocate for each of a response's 140,000 values. */
+export function isMeasurementArray(values: unknown): values is (number | null)[] {
+  return (
+    Array.isArray(values) && values.every((value) => value === null || typeof value === 'number')
+  );
+}

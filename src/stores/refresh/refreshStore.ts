@@ -1,12 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { groupByStatus } from '../../lib/schedule/status';
-import { isRepeating } from '../../lib/trip/model';
 import type { Services } from '../../services/services';
 import type { ConnectionStore } from '../connectionStore';
 import { setMapEntry } from '../immutableMaps';
 import type { RouteStore } from '../routeStore';
-import type { SettingsStore } from '../settingsStore';
 import type { TripStore } from '../tripStore';
 import { loadTripRoutes } from './loadTripRoutes';
 import type { LoadOutcome, RefreshProgress } from './progress';
@@ -31,7 +29,6 @@ export interface RefreshState {
 export type RefreshStore = StoreApi<RefreshState>;
 
 interface Dependencies {
-  settings: SettingsStore;
   connection: ConnectionStore;
   trips: TripStore;
   routes: RouteStore;

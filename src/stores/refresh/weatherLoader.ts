@@ -4,7 +4,7 @@ import { splitIntoChunks } from '../../lib/collections';
 import { listLocationsToFetch, type RefreshMode } from '../../lib/forecast/freshness';
 import { buildTripForecast } from '../../lib/forecast/tripForecast';
 import type { Coordinates } from '../../lib/geo/coordinates';
-import { buildCandidates, listCandidateCacheRanges } from '../../lib/planning/startDates';
+import { buildCandidates, listPlannedTimeCacheRanges } from '../../lib/planning/startDates';
 import type { Failure } from '../../lib/result';
 import { MINUTE_MS, SECOND_MS, type Timestamp } from '../../lib/time/units';
 import type { RouteCache } from '../../lib/trip/route';
@@ -52,7 +52,7 @@ export function createWeatherLoader(
     const now = clock.getNow();
     const forecasts = [buildTripForecast(record, now)];
     if (request.includesCandidates) {
-      const cache = await trips.getState().readForecasts(listCandidateCacheRanges(record, now));
+      const cache = await trips.getState().readForecasts(listPlannedTimeCacheRanges(record, now));
       forecasts.push(...buildCandidates(record, cache, now));
     }
     return splitIntoChunks(
