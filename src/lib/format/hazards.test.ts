@@ -13,6 +13,7 @@ import {
   formatHazardSummary,
   formatHazardTitle,
   formatPointPosition,
+  formatSegmentHazard,
 } from './hazards';
 
 const locale = buildLocale();
@@ -35,6 +36,7 @@ test('a hazard has its duration, time and position', () => {
   expect(formatHazardTitle(hazard)).toBe('Snow for about 30 min');
   expect(formatHazardDetail(hazard, NOW, locale)).toBe('Fri 8:30 AM · 30 km after Denver');
   expect(formatHazardSummary(hazard, NOW, locale)).toBe('Snow after Denver, Fri 8:30 AM');
+  expect(formatSegmentHazard(hazard, locale)).toBe('Snow 8:30 AM');
 });
 
 test('a hazard on a pass is named after it', () => {
@@ -43,6 +45,19 @@ test('a hazard on a pass is named after it', () => {
   expect(formatHazardTitle(hazard)).toBe('Snow on Vail Pass');
   expect(formatHazardDetail(hazard, NOW, locale)).toBe('Fri 9:25 AM · about 15 min');
   expect(formatHazardSummary(hazard, NOW, locale)).toBe('Snow on Vail Pass, Fri 9:25 AM');
+  expect(formatSegmentHazard(hazard, locale)).toBe('Snow on Vail Pass 9:25 AM');
+});
+
+test('a hazard that starts before its pass gives its time with "from"', () => {
+  const { hazards } = buildForecast({
+    routes: [VAIL_PASS_ROUTE],
+    weather: ['clear', 'clear', 'snow', 'snow'],
+  });
+  const hazard = hazards[0]!;
+
+  expect(formatHazardDetail(hazard, NOW, locale)).toBe('From Fri 9:00 AM · about 45 min');
+  expect(formatHazardSummary(hazard, NOW, locale)).toBe('Snow on Vail Pass, from Fri 9:00 AM');
+  expect(formatSegmentHazard(hazard, locale)).toBe('Snow on Vail Pass, from 9:00 AM');
 });
 
 test('a hazard more than 7 days ahead is labelled as less certain', () => {

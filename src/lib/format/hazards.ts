@@ -7,7 +7,7 @@ import type { HazardKind } from '../weather/hazardKinds';
 import { isLessCertain } from '../weather/horizon';
 import { LESS_CERTAIN_LABEL } from './conditions';
 import { isolateName, joinParts } from './text';
-import { formatDateAndTime } from './times';
+import { formatDateAndTime, formatDayTime } from './times';
 import { formatDistance, formatDuration, formatShortLength } from './units';
 
 const DURATION_STEP_SECONDS = 5 * 60;
@@ -88,10 +88,22 @@ export function formatHazardTitle(hazard: Hazard): string {
   return hazard.point.landmark ? name : `${name} for ${formatHazardDuration(hazard)}`;
 }
 
+/** The time of such a hazard needs "from", or it would read as the arrival at the landmark. */
+function startsBeforeLandmark({ time, point }: Hazard): boolean {
+  return time.timestamp < point.time.timestamp;
+}
+
+/** Returns "Heavy snow 9:00 AM", "Snow on Vail Pass 9:25 AM" or "Snow on Vail Pass, from 9:00 AM". */
+export function formatSegmentHazard(hazard: Hazard, locale: Locale): string {
+  const separator = startsBeforeLandmark(hazard) ? ', from ' : ' ';
+  return `${formatHazardName(hazard)}${separator}${formatDayTime(hazard.time, locale)}`;
+}
+
 /** Returns the time, and whichever of position and duration `formatHazardTitle` omits. */
 export function formatHazardDetail(hazard: Hazard, now: Timestamp, locale: Locale): string {
+  const timePrefix = startsBeforeLandmark(hazard) ? 'From ' : '';
   return joinParts(
-    formatDateAndTime(hazard.time, now, locale),
+    timePrefix + formatDateAndTime(hazard.time, now, locale),
     hazard.point.landmark
       ? formatHazardDuration(hazard)
       : formatPointPosition(hazard.point, locale),
@@ -105,8 +117,9 @@ export function formatHazardSummary(hazard: Hazard, now: Timestamp, locale: Loca
   const location = point.landmark
     ? formatLandmarkLocation(point.landmark)
     : formatStopLocation(point);
+  const timePrefix = startsBeforeLandmark(hazard) ? 'from ' : '';
   return joinParts(
-    `${HAZARD_LABELS[kind]} ${location}, ${formatDateAndTime(time, now, locale)}`,
+    `${HAZARD_LABELS[kind]} ${location}, ${timePrefix}${formatDateAndTime(time, now, locale)}`,
     isLessCertain(time.timestamp, now) && LESS_CERTAIN_LABEL,
   );
 }
