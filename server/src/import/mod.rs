@@ -14,6 +14,7 @@ use crate::places::index::{self, Source};
 use crate::places::{Feature, PlaceKind};
 use crate::routing::{EdgeIndex, RoadGraph, build_graph};
 use crate::storage::blobs::{Blob, fetch_blob, save_blob};
+pub use geonames::read_towns;
 
 /// The centre of a larger park can be far from every road.
 const LARGE_PARK_RADIUS_METERS: f64 = 2000.0;
@@ -48,7 +49,7 @@ pub async fn import_geonames(
     regions_path: Option<&Path>,
 ) -> anyhow::Result<()> {
     tracing::info!("reading {}", towns_path.display());
-    let batch = index::build_geonames_batch(geonames::read_towns(towns_path, regions_path)?);
+    let batch = index::build_geonames_batch(read_towns(towns_path, regions_path)?);
 
     let mut transaction = begin_import(pool).await?;
     index::save_batch(&mut transaction, Source::Geonames, batch).await?;

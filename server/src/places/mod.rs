@@ -75,6 +75,11 @@ impl Feature {
         matches!(self.kind, PlaceKind::City | PlaceKind::Town)
     }
 
+    /// Whether the feature is something to stop at, as opposed to a settlement or a street.
+    fn is_stop(&self) -> bool {
+        !self.is_settlement() && self.kind != PlaceKind::Street
+    }
+
     /// Returns the prominence of the feature, on the scale of log10 of a population.
     fn get_weight(&self) -> f32 {
         let bonus = if self.is_notable { 1.0 } else { 0.0 };

@@ -110,6 +110,17 @@ pub fn abbreviate_word(word: &str) -> &str {
         .map_or(word, |(_, short)| short)
 }
 
+/// Corrects one edit in a word that has an abbreviation: `sprngs` becomes `springs`.
+pub fn correct_common_word(word: &str) -> &str {
+    let mut long_words = ABBREVIATIONS.iter().map(|(long, _)| *long);
+    if abbreviate_word(word) != word {
+        return word;
+    }
+    long_words
+        .find(|long| strsim::osa_distance(long, word) == 1)
+        .unwrap_or(word)
+}
+
 pub fn is_abbreviation(word: &str) -> bool {
     word == SHORT_STREET_SUFFIX || ABBREVIATIONS.iter().any(|(_, short)| *short == word)
 }

@@ -3,36 +3,35 @@
 use std::mem::take;
 
 use itertools::Itertools;
+use petgraph::unionfind::UnionFind;
 
 use super::Entry;
+use super::spatial::CircleIndex;
 use crate::geometry::Bounds;
 use crate::places::normalize::normalize_name;
 use crate::places::{Feature, PlaceKind};
 
-/// Entries merge if they have the same name, category and town, and lie next to each other.
+/// Entries merge if they have the same name and category, and lie next to each other.
 pub fn merge_duplicates(mut entries: Vec<Entry>) -> Vec<Entry> {
     let get_key = |entry: &Entry| {
-        let category = get_category(&entry.feature);
-        // A road through several towns is a street in each of them.
-        let town_name = entry
-            .town_names
-            .first()
-            .filter(|_| category == Category::Street)
-            .cloned();
         (
             normalize_name(&entry.feature.name),
-            category,
-            town_name,
-            entry.area.state_code.clone(),
+            get_category(&entry.feature),
         )
     };
     entries.sort_by_cached_key(get_key);
 
     let mut merged = Vec::new();
-    for (_, group) in &entries.into_iter().chunk_by(get_key) {
-        let mut remaining = group.collect_vec();
-        while !remaining.is_empty() {
-            merged.extend(merge_cluster(take_cluster(&mut remaining)));
+    for (_, namesakes) in &entries.into_iter().chunk_by(get_key) {
+        let namesakes = namesakes.collect_vec();
+        let get_place_key =
+            |(cluster_id, entry): &(usize, Entry)| (*cluster_id, get_division(entry));
+        let members = find_clusters(&namesakes).into_iter().zip(namesakes);
+        for (_, place) in &members
+            .sorted_by_cached_key(get_place_key)
+            .chunk_by(get_place_key)
+        {
+            merged.extend(merge_cluster(place.map(|(_, entry)| entry).collect()));
         }
     }
     merged
@@ -53,26 +52,44 @@ fn get_category(feature: &Feature) -> Category {
     }
 }
 
-fn are_adjacent(a: &Feature, b: &Feature) -> bool {
-    let max_gap_meters = match get_category(a) {
-        Category::Settlement | Category::Street => 1500.0,
-        Category::Stop => 250.0,
-    };
-    a.coordinates.measure_distance(b.coordinates)
-        <= a.radius_meters + b.radius_meters + max_gap_meters
+/// A road is a street in each town that it crosses, and twin towns at a border stay apart.
+fn get_division(entry: &Entry) -> Option<String> {
+    match get_category(&entry.feature) {
+        Category::Settlement | Category::Street => Some(entry.format_region()),
+        Category::Stop => None,
+    }
 }
 
-/// Removes the first entry from `entries`, with all that a chain of adjacent entries links to it.
-fn take_cluster(entries: &mut Vec<Entry>) -> Vec<Entry> {
-    let mut cluster = vec![entries.remove(0)];
-    let mut index = 0;
-    while let Some(member) = cluster.get(index) {
-        let neighbors =
-            entries.extract_if(.., |other| are_adjacent(&member.feature, &other.feature));
-        cluster.extend(neighbors.collect_vec());
-        index += 1;
+/// Two namesakes are adjacent if their circles of this radius overlap.
+fn get_merge_radius(feature: &Feature) -> f64 {
+    let margin_meters = match feature.kind {
+        // Branches of one chain can be close together.
+        PlaceKind::Fuel | PlaceKind::Hotel => 100.0,
+        _ => 750.0,
+    };
+    feature.radius_meters + margin_meters
+}
+
+/// Returns a cluster id for each entry. A chain of adjacent entries is one cluster.
+fn find_clusters(entries: &[Entry]) -> Vec<usize> {
+    let circles = entries
+        .iter()
+        .enumerate()
+        .map(|(index, Entry { feature, .. })| {
+            (feature.coordinates, get_merge_radius(feature), index)
+        })
+        .collect_vec();
+    let circle_index = CircleIndex::new(circles.iter().copied());
+    let mut clusters = UnionFind::new(entries.len());
+    for &(center, radius, index) in &circles {
+        for other_index in circle_index.list_candidates(center, radius) {
+            let (other_center, other_radius, _) = circles[other_index];
+            if center.measure_distance(other_center) <= radius + other_radius {
+                clusters.union(index, other_index);
+            }
+        }
     }
-    cluster
+    clusters.into_labeling()
 }
 
 /// Keeps the middle way of a street, the node of a town, and the most prominent entry of a stop.

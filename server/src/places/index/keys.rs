@@ -3,10 +3,11 @@
 use itertools::Itertools;
 
 use super::Entry;
-use crate::places::Feature;
-use crate::places::normalize::{is_abbreviation, normalize_name};
+use crate::places::normalize::{is_abbreviation, normalize_name, split_words};
+use crate::places::{Feature, PlaceKind};
 
 const SECONDARY_KEY_PENALTY: f32 = 1.5;
+const KIND_PENALTY: f32 = 1.0;
 /// A transliteration can coincide with an unrelated word in the Latin alphabet.
 const OTHER_SCRIPT_PENALTY: f32 = 3.0;
 /// The Jaro-Winkler similarity from which an alternate name counts as a spelling of the name.
@@ -29,6 +30,13 @@ pub fn list_keys(feature: &Feature) -> Vec<Key> {
     };
     let mut keys = vec![create_key(&name, 0.0, true)];
 
+    if feature.kind != PlaceKind::Street {
+        // "nor" must complete to North Bend, whose key is "n bend".
+        keys.push(create_key(&split_words(&feature.name).join(" "), 0.0, true));
+    }
+    for word in list_kind_words(feature.kind) {
+        keys.push(create_key(word, KIND_PENALTY, true));
+    }
     for (space_index, _) in name.match_indices(' ') {
         let trailing_words = &name[space_index + 1..];
         if !trailing_words.split(' ').all(is_abbreviation) {
@@ -40,7 +48,8 @@ pub fn list_keys(feature: &Feature) -> Vec<Key> {
         keys.push(
             if alternate.contains(|character: char| character.is_ascii_alphabetic()) {
                 // "München" completes to Munich, but "New York Van Java" does not complete to Jakarta.
-                let is_spelling = strsim::jaro_winkler(&name, &text) >= MIN_SPELLING_SIMILARITY;
+                let is_spelling = name.get(..2) == text.get(..2)
+                    && strsim::jaro_winkler(&name, &text) >= MIN_SPELLING_SIMILARITY;
                 create_key(
                     &text,
                     SECONDARY_KEY_PENALTY,
@@ -58,22 +67,38 @@ pub fn list_keys(feature: &Feature) -> Vec<Key> {
     keys
 }
 
+/// Returns the words by which people ask for any place of a kind: `camping akureyri`.
+fn list_kind_words(kind: PlaceKind) -> &'static [&'static str] {
+    match kind {
+        PlaceKind::Airport => &["airport"],
+        PlaceKind::Campsite => &["campground", "camping", "campsite"],
+        PlaceKind::Fuel => &["fuel", "gas", "gas station", "petrol", "petrol station"],
+        PlaceKind::Hotel => &["hotel"],
+        PlaceKind::RestArea => &["rest area"],
+        _ => &[],
+    }
+}
+
 /// Returns the `context` and `nearby_context` columns of the entry's keys.
 pub fn format_contexts(entry: &Entry) -> [String; 2] {
     let mut town_names = entry.town_names.iter().map(|name| normalize_name(name));
-    let own_terms = town_names
-        .next()
-        .into_iter()
-        .chain(entry.area.list_search_terms())
-        .collect();
-    [own_terms, town_names.collect_vec()].map(|terms| {
-        format!(
-            " {} ",
-            terms
+    let mut own_terms = entry.area.list_search_terms();
+    own_terms.extend(town_names.next());
+    if entry.feature.is_stop() {
+        // These let a query skip words: `keflavik airport` for Keflavík International Airport.
+        let name = normalize_name(&entry.feature.name);
+        own_terms.extend(name.split(' ').skip(1).map(String::from));
+        own_terms.extend(
+            list_kind_words(entry.feature.kind)
                 .iter()
-                .flat_map(|term| term.split_whitespace())
-                .unique()
-                .join(" ")
-        )
+                .map(|&word| word.into()),
+        );
+    }
+    [own_terms, town_names.collect()].map(|terms| {
+        let mut words = terms
+            .iter()
+            .flat_map(|term| term.split_whitespace())
+            .unique();
+        format!(" {} ", words.join(" "))
     })
 }

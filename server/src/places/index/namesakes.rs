@@ -12,6 +12,8 @@ use crate::places::normalize::normalize_name;
 const MAX_TOWN_DISTANCE_METERS: f64 = 200_000.0;
 const MAX_STREET_DISTANCE_METERS: f64 = 1_000.0;
 const MAX_CANDIDATES: usize = 60;
+/// A place this much more prominent than its namesakes is the one that the plain name means.
+const DOMINANT_WEIGHT_MARGIN: f32 = 1.0;
 
 /// Gives each of `entries` that reads like another entry, or like one of `stored_towns`, a
 /// qualifier of its own.
@@ -24,7 +26,7 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
 
     let labels = list_entries()
         .map(format_label)
-        .zip(0..)
+        .zip(0_usize..)
         .sorted()
         .collect_vec();
     let mut qualifiers = Vec::new();
@@ -32,12 +34,21 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
         .chunk_by(|a, b| a.0 == b.0)
         .filter(|group| group.len() > 1)
     {
-        let indexes = group.iter().map(|(_, index): &(String, usize)| *index);
-        let mut used: HashSet<String> = indexes
-            .clone()
-            .filter_map(|index| all_entries[index].qualifier.clone())
+        let indexes = group.iter().map(|(_, index)| *index).collect_vec();
+        let namesakes = indexes
+            .iter()
+            .map(|&index| all_entries[index])
+            .collect_vec();
+        let mut used: HashSet<_> = namesakes
+            .iter()
+            .filter_map(|entry| entry.qualifier.clone())
             .collect();
-        for index in indexes.filter(|&index| index < entries.len()) {
+        // A stored town cannot be changed here, so it may already have the plain label.
+        let is_plain_free = indexes.iter().all(|&index| index < entries.len());
+        for index in indexes.into_iter().filter(|&index| index < entries.len()) {
+            if is_plain_free && is_dominant(&entries[index], &namesakes) {
+                continue;
+            }
             let mut candidates = list_qualifiers(&entries[index], &towns, &streets);
             qualifiers.push((
                 index,
@@ -48,6 +59,13 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
     for (index, qualifier) in qualifiers {
         entries[index].qualifier = qualifier;
     }
+}
+
+fn is_dominant(entry: &Entry, namesakes: &[&Entry]) -> bool {
+    let max_weight = entry.feature.get_weight() - DOMINANT_WEIGHT_MARGIN;
+    namesakes
+        .iter()
+        .all(|other| other.id == entry.id || other.feature.get_weight() <= max_weight)
 }
 
 fn format_label(entry: &Entry) -> String {
@@ -65,10 +83,10 @@ fn list_qualifiers<'a>(
     streets: &EntryIndex<'a>,
 ) -> impl Iterator<Item = String> {
     let feature = &entry.feature;
-    let is_stop = !feature.is_settlement() && feature.kind != PlaceKind::Street;
+
     let nearby_streets = streets
         .list_nearest(feature.coordinates, MAX_STREET_DISTANCE_METERS)
-        .take_while(move |_| is_stop);
+        .take_while(|_| feature.is_stop());
     let list_towns = || {
         towns
             .list_nearest(feature.coordinates, MAX_TOWN_DISTANCE_METERS)

@@ -1,5 +1,5 @@
-use rstar::RTree;
-use rstar::primitives::GeomWithData;
+use rstar::primitives::{GeomWithData, Rectangle};
+use rstar::{AABB, RTree};
 
 use super::Entry;
 use crate::geometry::Coordinates;
@@ -29,4 +29,36 @@ impl<'a> EntryIndex<'a> {
             })
             .map(|(point, _)| point.data)
     }
+}
+
+/// An index of circles, for overlap queries.
+pub struct CircleIndex<T>(RTree<GeomWithData<Rectangle<[f32; 3]>, T>>);
+
+impl<T: Copy> CircleIndex<T> {
+    /// Each circle is a centre, a radius in meters and a value.
+    pub fn new(circles: impl Iterator<Item = (Coordinates, f64, T)>) -> Self {
+        let boxes = circles.map(|(center, radius, value)| {
+            GeomWithData::new(enclose_circle(center, radius).into(), value)
+        });
+        Self(RTree::bulk_load(boxes.collect()))
+    }
+
+    /// Returns the values of the circles whose bounding boxes overlap that of the given circle.
+    pub fn list_candidates(
+        &self,
+        center: Coordinates,
+        radius_meters: f64,
+    ) -> impl Iterator<Item = T> {
+        self.0
+            .locate_in_envelope_intersecting(enclose_circle(center, radius_meters))
+            .map(|found| found.data)
+    }
+}
+
+fn enclose_circle(center: Coordinates, radius_meters: f64) -> AABB<[f32; 3]> {
+    let (center, radius) = (center.to_cartesian(), radius_meters as f32);
+    AABB::from_corners(
+        center.map(|axis| axis - radius),
+        center.map(|axis| axis + radius),
+    )
 }

@@ -1,11 +1,9 @@
 //! Relates features to the towns around them. Boundaries are not used: extracts often clip them.
 
 use itertools::Itertools;
-use rstar::RTree;
-use rstar::primitives::{GeomWithData, Rectangle};
 
 use super::Entry;
-use super::spatial::EntryIndex;
+use super::spatial::{CircleIndex, EntryIndex};
 use crate::geometry::Coordinates;
 use crate::places::normalize::normalize_name;
 use crate::places::{Area, Feature, find_time_zone};
@@ -54,7 +52,7 @@ pub fn find_area(towns: &EntryIndex, position: Coordinates) -> Area {
 /// The towns that streets and stops can belong to.
 pub struct TownIndex<'a> {
     centers: EntryIndex<'a>,
-    extents: RTree<GeomWithData<Rectangle<[f32; 3]>, &'a Entry>>,
+    extents: CircleIndex<&'a Entry>,
 }
 
 impl<'a> TownIndex<'a> {
@@ -62,14 +60,11 @@ impl<'a> TownIndex<'a> {
         let towns = settlements
             .filter(|entry| !entry.feature.is_district)
             .collect_vec();
-        let extents = towns.iter().map(|&town| {
-            let center = town.feature.coordinates.to_cartesian();
-            let radius = estimate_radius(town) as f32;
-            let [lower, upper] = [-radius, radius].map(|offset| center.map(|axis| axis + offset));
-            GeomWithData::new(Rectangle::from_corners(lower, upper), town)
-        });
+        let extents = towns
+            .iter()
+            .map(|&town| (town.feature.coordinates, estimate_radius(town), town));
         Self {
-            extents: RTree::bulk_load(extents.collect()),
+            extents: CircleIndex::new(extents),
             centers: EntryIndex::new(towns),
         }
     }
@@ -82,8 +77,9 @@ impl<'a> TownIndex<'a> {
         };
         let is_same_country = |town: &&Entry| town.area.country_code == entry.area.country_code;
 
-        let enclosing = (self.extents.locate_all_at_point(position.to_cartesian()))
-            .map(|extent| extent.data)
+        let enclosing = self
+            .extents
+            .list_candidates(position, 0.0)
             .filter(|town| is_same_country(town) && get_relative_distance(town) <= 1.0)
             .sorted_by(|a, b| get_relative_distance(a).total_cmp(&get_relative_distance(b)));
         let nearest = self

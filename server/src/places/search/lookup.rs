@@ -85,7 +85,8 @@ pub async fn find_in_context(
              SELECT * FROM (
                  SELECT * FROM place_keys WHERE key >= low AND key < high ORDER BY key LIMIT 30000
              ) AS namesakes
-             WHERE (matches_prefix OR key = low) AND context || nearby_context LIKE ALL (patterns)
+             WHERE (matches_prefix OR key = low OR key NOT LIKE '% %')
+               AND context || nearby_context LIKE ALL (patterns)
              LIMIT 200
          ) AS found",
     )
@@ -111,18 +112,29 @@ pub async fn find_in_context(
     .await
 }
 
+/// With `is_prefix`, a key may continue after the corrected name.
 pub async fn find_corrections(
     connection: &mut PgConnection,
     correction: &Correction,
+    is_prefix: bool,
 ) -> sqlx::Result<Vec<KeyMatch>> {
     sqlx::query_as(
-        "SELECT place_id, weight, lat, lon, '' AS untyped_suffix, $2 AS typed_context, context
-         FROM place_keys
-         WHERE key = ANY ($1) AND context || nearby_context LIKE ALL (to_word_patterns($2))
-         LIMIT 1000",
+        "SELECT place_id, weight, lat, lon, substr(key, length(pattern) + 1) AS untyped_suffix,
+                $2 AS typed_context, context
+         FROM unnest($1::text[]) AS pattern, LATERAL (
+             SELECT * FROM (
+                 SELECT * FROM place_keys
+                 WHERE key >= split_part(pattern, '_', 1) AND key < split_part(pattern, '_', 1) || '~'
+                 ORDER BY key LIMIT 10000
+             ) AS candidates
+             WHERE (key LIKE pattern OR ($3 AND matches_prefix AND key LIKE pattern || '%'))
+               AND context || nearby_context LIKE ALL ((SELECT to_word_patterns($2))::text[])
+             LIMIT 100
+         ) AS found",
     )
-    .bind(&correction.keys)
+    .bind(&correction.patterns)
     .bind(&correction.context)
+    .bind(is_prefix)
     .fetch_all(connection)
     .await
 }

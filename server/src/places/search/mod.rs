@@ -5,6 +5,7 @@ mod coordinates;
 mod lookup;
 mod query;
 mod ranking;
+mod spelling;
 
 use sqlx::{PgConnection, PgPool};
 
@@ -33,10 +34,8 @@ pub async fn search_places(
     let mut transaction = pool.begin_with(BEGIN_SEARCH).await?;
     let places = if let Some(position) = coordinates::parse_coordinates(text) {
         vec![describe_position(&mut transaction, position).await?]
-    } else if let Some(query) = Query::parse(text) {
-        search_names(&mut transaction, &query, origin).await?
     } else {
-        Vec::new()
+        search_names(&mut transaction, text, origin).await?
     };
     transaction.commit().await?;
     Ok(places)
@@ -44,23 +43,56 @@ pub async fn search_places(
 
 async fn search_names(
     connection: &mut PgConnection,
-    query: &Query,
+    text: &str,
     origin: Option<Coordinates>,
 ) -> sqlx::Result<Vec<Place>> {
     let mut ranking = Ranking::new(origin);
-    ranking.add_matches(lookup::find_prefixes(connection, &query.list_prefixes(), origin).await?);
-    ranking.add_matches(lookup::find_in_context(connection, &query.list_splits()).await?);
-
-    if ranking.count_places() < SUFFICIENT_RESULTS {
-        ranking.add_guesses(lookup::find_in_context(connection, &query.list_loose_splits()).await?);
-        for (index, correction) in query.list_corrections().enumerate() {
-            if index > 0 && ranking.count_places() > 0 {
-                break;
-            }
-            ranking.add_guesses(lookup::find_corrections(connection, &correction).await?);
+    // What follows a comma may be something that the data lacks, such as a county.
+    let before_comma = text.split_once(',').map(|(name, _)| name);
+    for query in [Some(text), before_comma].map(|text| Query::parse(text?)) {
+        if let Some(query) = query
+            && ranking.count_places() == 0
+        {
+            rank_places(connection, &query, &mut ranking).await?;
         }
     }
     lookup::load_places(connection, &ranking.list_best_ids(MAX_RESULTS)).await
+}
+
+async fn rank_places(
+    connection: &mut PgConnection,
+    query: &Query,
+    ranking: &mut Ranking,
+) -> sqlx::Result<()> {
+    let variants = query.list_variants();
+    for (index, variant) in variants.iter().enumerate() {
+        let prefixes = variant.list_prefixes();
+        ranking.add_matches(lookup::find_prefixes(connection, &prefixes, ranking.origin).await?);
+        ranking.add_matches(lookup::find_in_context(connection, &variant.list_splits()).await?);
+        if ranking.count_places() > 0 || index == variants.len() - 1 {
+            return rank_guesses(connection, variant, ranking).await;
+        }
+    }
+    Ok(())
+}
+
+async fn rank_guesses(
+    connection: &mut PgConnection,
+    query: &Query,
+    ranking: &mut Ranking,
+) -> sqlx::Result<()> {
+    if ranking.count_places() >= SUFFICIENT_RESULTS {
+        return Ok(());
+    }
+    ranking.add_guesses(lookup::find_in_context(connection, &query.list_loose_splits()).await?);
+    for correction in query.list_corrections() {
+        let is_prefix = ranking.count_places() == 0;
+        ranking.add_guesses(lookup::find_corrections(connection, &correction, is_prefix).await?);
+        if ranking.count_places() > 0 {
+            break;
+        }
+    }
+    Ok(())
 }
 
 /// Names `position` after the nearest town, or after itself if there are no towns.

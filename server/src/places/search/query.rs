@@ -2,16 +2,15 @@
 
 use itertools::Itertools;
 
-use crate::places::normalize::{abbreviate_word, list_completions, normalize_name, split_words};
+use super::spelling::list_edit_patterns;
+use crate::places::normalize::{abbreviate_word, list_completions, split_words};
 
 /// These bound the work that one query can cause.
 const MAX_WORDS: usize = 16;
-const CORRECTABLE_LENGTHS: std::ops::RangeInclusive<usize> = 4..=30;
+const MAX_CORRECTION_LENGTH: usize = 50;
 const MAX_CORRECTION_CONTEXT_WORDS: usize = 2;
-
-/// A shorter beginning of a first word is too ambiguous to expand to an abbreviation.
-const MIN_COMPLETION_LENGTH: usize = 3;
-const ALPHABET: &str = "abcdefghijklmnopqrstuvwxyz ";
+/// Too many places resemble a shorter name.
+const MIN_GUESS_LENGTH: usize = 4;
 
 /// The keys from `start` up to, but not including, `end`.
 ///
@@ -52,9 +51,9 @@ pub struct Split {
     pub context: String,
 }
 
-/// Every key that is one edit away from a name, and the words that followed the name.
+/// Patterns of the keys that are one edit away from a name, and the words that followed the name.
 pub struct Correction {
-    pub keys: Vec<String>,
+    pub patterns: Vec<String>,
     pub context: String,
 }
 
@@ -68,27 +67,42 @@ impl Query {
     pub fn parse(text: &str) -> Option<Self> {
         let mut words = split_words(text);
         words.truncate(MAX_WORDS);
+        Self::from_words(words)
+    }
+
+    fn from_words(words: Vec<String>) -> Option<Self> {
         (!words.is_empty()).then_some(Self { words })
+    }
+
+    /// Lists the query as typed, without a leading house number, and without any number.
+    pub fn list_variants(&self) -> Vec<Self> {
+        let without_house_number = self.words[usize::from(is_number(&self.words[0]))..].to_vec();
+        let without_numbers = self
+            .words
+            .iter()
+            .filter(|word| !is_number(word))
+            .cloned()
+            .collect();
+        let variants = [self.words.clone(), without_house_number, without_numbers].into_iter();
+        variants.dedup().filter_map(Self::from_words).collect()
     }
 
     /// Interprets the whole query as the beginning of a name.
     pub fn list_prefixes(&self) -> Vec<KeyRange> {
-        let mut ranges = Vec::new();
-        for words in self.list_variants() {
-            let Some((last, leading)) = words.split_last() else {
-                continue;
-            };
-            let end_with = |word: &str| format!("{} {word}", join_words(leading)).trim().to_owned();
-            // The last word may be incomplete: "fort" begins both Fortaleza and "ft collins".
-            ranges.push(KeyRange::from_prefix(end_with(last)));
-            if !leading.is_empty() || last.len() >= MIN_COMPLETION_LENGTH {
-                let completions = list_completions(last)
-                    .into_iter()
-                    .filter(|word| !word.starts_with(last));
-                ranges.extend(completions.map(end_with).map(KeyRange::from_leading_words));
-            }
-        }
-        ranges
+        let (leading, last) = self.words.split_at(self.words.len() - 1);
+        let last = last[0].as_str();
+        let end_with = |word: &str| format!("{} {word}", join_words(leading)).trim().to_owned();
+        let abbreviations = match leading {
+            [] => vec![abbreviate_word(last)],
+            _ => list_completions(last),
+        };
+        // The last word may be incomplete: "fort" begins both "ft collins" and "fortaleza".
+        abbreviations
+            .into_iter()
+            .filter(|word| !word.starts_with(last))
+            .map(|word| KeyRange::from_leading_words(end_with(word)))
+            .chain([KeyRange::from_prefix(end_with(last))])
+            .collect()
     }
 
     /// Interprets the query as a whole name and then where it is: `portland maine`.
@@ -101,11 +115,18 @@ impl Query {
             .collect()
     }
 
-    /// Allows a name's first words (`queen charlottetown`), and the town first (`leipzig markt`).
+    /// Allows a name's first words (`queen charlottetown`), the town first (`leipzig markt`), and
+    /// the beginning of a one-word name in another language (`firenz`).
     pub fn list_loose_splits(&self) -> Vec<Split> {
+        if let [word] = self.words.as_slice() {
+            return vec![Split {
+                keys: KeyRange::from_prefix(word.clone()),
+                context: String::new(),
+            }];
+        }
         self.list_halves()
             .flat_map(|(left, right)| [(left.clone(), right.clone()), (right, left)])
-            .filter(|(name, context)| name.len().min(context.len()) >= MIN_COMPLETION_LENGTH)
+            .filter(|(name, _)| name.len() >= MIN_GUESS_LENGTH)
             .map(|(name, context)| Split {
                 keys: KeyRange::from_leading_words(name),
                 context,
@@ -115,90 +136,37 @@ impl Query {
 
     /// Interprets the query as a misspelled name, followed by ever more words of context.
     pub fn list_corrections(&self) -> impl Iterator<Item = Correction> {
-        let words = self.list_words_without_numbers();
-        let name_lengths = (1..=words.len())
+        let word_counts = (1..=self.words.len())
             .rev()
             .take(MAX_CORRECTION_CONTEXT_WORDS + 1);
-        name_lengths.filter_map(move |word_count| {
-            let (name, context) = words.split_at(word_count);
+        word_counts.filter_map(|word_count| {
+            let (name, context) = self.words.split_at(word_count);
             let name = name.join(" ");
-            CORRECTABLE_LENGTHS
+            (MIN_GUESS_LENGTH..=MAX_CORRECTION_LENGTH)
                 .contains(&name.len())
                 .then(|| Correction {
-                    keys: list_edits(&name)
-                        .iter()
-                        .map(|edit| normalize_name(edit))
-                        .sorted()
-                        .dedup()
-                        .collect(),
+                    patterns: list_edit_patterns(&name),
                     context: join_words(context),
                 })
         })
     }
 
     fn list_halves(&self) -> impl Iterator<Item = (String, String)> {
-        let split_variant = |words: Vec<&str>| {
-            let halves = (1..words.len()).map(|index| words.split_at(index));
-            halves
-                .map(|(left, right)| (join_words(left), join_words(right)))
-                .collect_vec()
-        };
-        self.list_variants().flat_map(split_variant).unique()
-    }
-
-    /// Lists the words as typed, without a leading house number, and without any number.
-    fn list_variants(&self) -> impl Iterator<Item = Vec<&str>> {
-        let typed = self.words.iter().map(String::as_str).collect_vec();
-        let without_house_number = typed[usize::from(is_number(typed[0]))..].to_vec();
-        [
-            typed,
-            without_house_number,
-            self.list_words_without_numbers(),
-        ]
-        .into_iter()
-        .dedup()
-    }
-
-    fn list_words_without_numbers(&self) -> Vec<&str> {
-        self.words
-            .iter()
-            .map(String::as_str)
-            .filter(|word| !is_number(word))
-            .collect()
+        (1..self.words.len()).map(|index| {
+            let (left, right) = self.words.split_at(index);
+            (join_words(left), join_words(right))
+        })
     }
 }
 
-/// Accepts a house number or a postcode (`12`, `12b`, `43215`), but not an ordinal (`12th`).
+/// Accepts a house number or a postcode (`12b`, `43215`, `c1a`), but not an ordinal (`12th`).
 fn is_number(word: &str) -> bool {
-    let suffix = word.trim_start_matches(|character: char| character.is_ascii_digit());
-    suffix.len() < word.len() && suffix.len() <= 1
+    let is_ordinal = ["st", "nd", "rd", "th"]
+        .iter()
+        .any(|suffix| word.ends_with(suffix));
+    !is_ordinal && word.contains(|character: char| character.is_ascii_digit())
 }
 
-fn join_words(words: &[&str]) -> String {
+fn join_words(words: &[String]) -> String {
     words.iter().map(|word| abbreviate_word(word)).join(" ")
-}
-
-/// Lists every deletion, transposition, substitution and insertion in the ASCII string `text`.
-fn list_edits(text: &str) -> Vec<String> {
-    let mut edits = Vec::new();
-    for index in 0..=text.len() {
-        let (head, tail) = text.split_at(index);
-        edits.extend(
-            ALPHABET
-                .chars()
-                .map(|letter| format!("{head}{letter}{tail}")),
-        );
-        if let Some(rest) = tail.get(1..) {
-            edits.push(format!("{head}{rest}"));
-            edits.extend(
-                ALPHABET
-                    .chars()
-                    .map(|letter| format!("{head}{letter}{rest}")),
-            );
-        }
-        if let Some(rest) = tail.get(2..) {
-            edits.push(format!("{head}{}{}{rest}", &tail[1..2], &tail[..1]));
-        }
-    }
-    edits
 }

@@ -9,16 +9,17 @@ use crate::geometry::Coordinates;
 
 const WHOLE_KEY_BONUS: f64 = 2.0;
 const WHOLE_WORD_BONUS: f64 = 1.0;
-/// `santa fe` is a name before it is a Santa in the Federal District.
+/// A query that is a whole name beats the same words read as a name and a state.
 const CONTEXT_PENALTY: f64 = 0.5;
 const PARTIAL_CONTEXT_PENALTY: f64 = 2.0;
 const NEARBY_CONTEXT_PENALTY: f64 = 2.5;
-const GUESS_PENALTY: f64 = 5.0;
+const GUESS_PENALTY: f64 = 3.5;
+const MAX_GUESS_DEFICIT: f64 = 2.0;
 /// The bonus at the origin. It falls to half at 90 km, and to nothing at about 4,000 km.
 const MAX_PROXIMITY_BONUS: f64 = 5.0;
 
 pub struct Ranking {
-    origin: Option<Coordinates>,
+    pub origin: Option<Coordinates>,
     scores_by_id: HashMap<i32, f64>,
 }
 
@@ -36,12 +37,20 @@ impl Ranking {
 
     /// Adds matches of the query as it was typed.
     pub fn add_matches(&mut self, matches: Vec<KeyMatch>) {
-        self.add_with_penalty(matches, 0.0);
+        for found in matches {
+            self.record_score(found.place_id, self.score_match(&found));
+        }
     }
 
-    /// Adds matches of a corrected or reordered query.
+    /// Adds the matches of a corrected or reordered query that rival the best place so far.
     pub fn add_guesses(&mut self, matches: Vec<KeyMatch>) {
-        self.add_with_penalty(matches, GUESS_PENALTY);
+        let best_score = self.scores_by_id.values().copied().fold(f64::MIN, f64::max);
+        for found in matches {
+            let score = self.score_match(&found);
+            if score >= best_score - MAX_GUESS_DEFICIT {
+                self.record_score(found.place_id, score - GUESS_PENALTY);
+            }
+        }
     }
 
     pub fn list_best_ids(&self, count: usize) -> Vec<i32> {
@@ -51,24 +60,24 @@ impl Ranking {
             .collect()
     }
 
-    fn add_with_penalty(&mut self, matches: Vec<KeyMatch>, penalty: f64) {
-        for found in matches {
-            let proximity = self
-                .origin
-                .map_or(0.0, |origin| score_proximity(origin, &found));
-            let score =
-                f64::from(found.weight) + score_name(&found) + score_context(&found) + proximity
-                    - penalty;
-            let best_score = self.scores_by_id.entry(found.place_id).or_insert(score);
-            *best_score = best_score.max(score);
-        }
+    fn record_score(&mut self, place_id: i32, score: f64) {
+        let best_score = self.scores_by_id.entry(place_id).or_insert(score);
+        *best_score = best_score.max(score);
+    }
+
+    fn score_match(&self, found: &KeyMatch) -> f64 {
+        let proximity = self
+            .origin
+            .map_or(0.0, |origin| score_proximity(origin, found));
+        f64::from(found.weight) + score_name(found) + score_context(found) + proximity
     }
 }
 
 fn score_name(found: &KeyMatch) -> f64 {
     match found.untyped_suffix.chars().next() {
         None => WHOLE_KEY_BONUS,
-        Some(' ') => WHOLE_WORD_BONUS,
+        // Of equally prominent places, the one with the least left to type comes first.
+        Some(' ') => WHOLE_WORD_BONUS - found.untyped_suffix.len() as f64 / 1000.0,
         Some(_) => 0.0,
     }
 }
