@@ -18,9 +18,9 @@ test('a trip has its forecast after a restart without a connection', async () =>
   expect(getForecast(trip.id).summary.shares).toMatchObject([{ condition: 'clear', percent: 100 }]);
 });
 
-test('concurrent updates of one trip all apply', async () => {
+test('concurrent updates of one trip are all stored', async () => {
   const trip = buildTrip();
-  const { stores, getRecord } = await createLoadedStores({ trips: [trip] });
+  const { stores, services } = await createLoadedStores({ trips: [trip] });
   const { updateTrip } = stores.trips.getState();
 
   await Promise.all([
@@ -28,6 +28,7 @@ test('concurrent updates of one trip all apply', async () => {
     updateTrip(trip.id, (stored) => ({ ...stored, startDate: '2027-01-20' })),
   ]);
 
+  const { getRecord } = await createLoadedStores({ services });
   expect(getRecord(trip.id).trip).toMatchObject({ name: 'Renamed', startDate: '2027-01-20' });
 });
 

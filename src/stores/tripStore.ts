@@ -12,7 +12,7 @@ import {
 import {
   replaceTripRecord,
   selectTripRecords,
-  updateTripSegments,
+  updateTripRecord,
 } from '../db/repositories/tripRecords';
 import { deleteTrip } from '../db/repositories/trips';
 import { listCacheRanges } from '../lib/forecast/samplePoints';
@@ -101,8 +101,8 @@ export function createTripStore(
       const record = buildTripRecord(plan, schedule, cache, previous?.samplePoints);
 
       await runTransaction((connection) =>
-        previous?.trip === trip
-          ? updateTripSegments(connection, record, listChangedSegments(previous, record))
+        previous?.trip.days === trip.days
+          ? updateTripRecord(connection, record, listChangedSegments(previous, record))
           : replaceTripRecord(connection, record),
       );
       set({ records: setMapEntry(get().records, trip.id, record) });

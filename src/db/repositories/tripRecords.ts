@@ -8,7 +8,7 @@ import { getRouteKey, type CachedRoute } from '../../lib/trip/route';
 import type { SqlConnection } from '../sql';
 import { replaceSamplePoints, selectSamplePoints } from './samplePoints';
 import { insertSegments, selectRoutes } from './segments';
-import { deleteTrip, insertTrip, selectTrips, updateForecastColumns } from './trips';
+import { deleteTrip, insertTrip, selectTrips, updateTripFields } from './trips';
 
 /** Loads every trip, scheduled for its next occurrence at `now`. */
 export async function selectTripRecords(
@@ -34,18 +34,26 @@ export async function selectTripRecords(
   });
 }
 
-/** Writes the routes and sample points of `segments`, which belong to the stored `record`. */
-export async function updateTripSegments(
+async function writeSegments(
   connection: SqlConnection,
   record: TripRecord,
   segments: Segment[],
 ): Promise<void> {
-  await updateForecastColumns(connection, record);
   await insertSegments(connection, segments);
   await replaceSamplePoints(
     connection,
     new Map(segments.map(({ id }) => [id, record.samplePoints.get(id) ?? []])),
   );
+}
+
+/** Stores a `record` whose days are already stored, and of its segments only `changedSegments`. */
+export async function updateTripRecord(
+  connection: SqlConnection,
+  record: TripRecord,
+  changedSegments: Segment[],
+): Promise<void> {
+  await updateTripFields(connection, record);
+  await writeSegments(connection, record, changedSegments);
 }
 
 export async function replaceTripRecord(
@@ -54,5 +62,5 @@ export async function replaceTripRecord(
 ): Promise<void> {
   await deleteTrip(connection, record.trip.id);
   await insertTrip(connection, record);
-  await updateTripSegments(connection, record, record.schedule.segments);
+  await writeSegments(connection, record, record.schedule.segments);
 }

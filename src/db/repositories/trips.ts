@@ -16,11 +16,8 @@ type DayRow = Omit<TripDay, 'stops'> & { tripId: string };
 type StopRow = Stop & { dayId: string };
 type OverrideRow = DepartureOverride & { tripId: string };
 
-export async function insertTrip(
-  connection: SqlConnection,
-  { trip, vehicle }: StoredTrip,
-): Promise<void> {
-  const tripRow = {
+function toTripRow({ trip, vehicle }: StoredTrip): Record<string, SqlValue> {
+  return {
     id: trip.id,
     name: trip.name,
     start_date: trip.startDate,
@@ -31,6 +28,21 @@ export async function insertTrip(
     updated_at: trip.updatedAt,
     last_forecast_at: trip.lastForecastAt,
   };
+}
+
+async function insertOverrides(connection: SqlConnection, trip: Trip): Promise<void> {
+  const rows = trip.departureOverrides.map((override, order) => ({
+    trip_id: trip.id,
+    override_order: order,
+    stop_id: override.stopId,
+    date: override.date,
+    departs_at: override.departsAt,
+  }));
+  await insertRows(connection, 'departure_overrides', rows);
+}
+
+export async function insertTrip(connection: SqlConnection, storedTrip: StoredTrip): Promise<void> {
+  const { trip } = storedTrip;
   const dayRows = trip.days.map((day, dayIndex) => ({
     id: day.id,
     trip_id: trip.id,
@@ -50,29 +62,26 @@ export async function insertTrip(
       dwell_minutes: stop.dwellMinutes,
     })),
   );
-  const overrideRows = trip.departureOverrides.map((override, order) => ({
-    trip_id: trip.id,
-    override_order: order,
-    stop_id: override.stopId,
-    date: override.date,
-    departs_at: override.departsAt,
-  }));
-  await insertRows(connection, 'trips', [tripRow]);
+  await insertRows(connection, 'trips', [toTripRow(storedTrip)]);
   await insertRows(connection, 'trip_days', dayRows);
   await insertRows(connection, 'stops', stopRows);
-  await insertRows(connection, 'departure_overrides', overrideRows);
+  await insertOverrides(connection, trip);
 }
 
-/** Updates the columns that describe the trip's sample points. */
-export async function updateForecastColumns(
+/** Updates the trip's own row and its overrides, and leaves its days and stops as they are. */
+export async function updateTripFields(
   connection: SqlConnection,
-  { trip, vehicle }: StoredTrip,
+  storedTrip: StoredTrip,
 ): Promise<void> {
-  await connection.runAsync('UPDATE trips SET vehicle = ?, last_forecast_at = ? WHERE id = ?', [
-    vehicle,
-    trip.lastForecastAt,
+  const { trip } = storedTrip;
+  const { id, ...row } = toTripRow(storedTrip);
+  const assignments = Object.keys(row).map((column) => `${column} = ?`);
+  await connection.runAsync(`UPDATE trips SET ${assignments.join()} WHERE id = ?`, [
+    ...Object.values(row),
     trip.id,
   ]);
+  await connection.runAsync('DELETE FROM departure_overrides WHERE trip_id = ?', [trip.id]);
+  await insertOverrides(connection, trip);
 }
 
 /** Cascades to the trip's days, stops, overrides, segments and sample points. */
