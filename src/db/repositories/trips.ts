@@ -1,7 +1,7 @@
 import { groupBy } from '../../lib/collections';
 import type { Vehicle } from '../../lib/settings/settings';
 import type { DepartureOverride, Stop, Trip, TripDay } from '../../lib/trip/model';
-import { insertRows, type SqlConnection } from '../sql';
+import { insertRows, type SqlConnection, type SqlValue } from '../sql';
 
 export interface StoredTrip {
   trip: Trip;
