@@ -19,7 +19,8 @@ const ALTERNATE_NAME_KEYS: [&str; 7] = [
 
 /// Returns the feature that `tags` describe. Its position is not set: see [`locate_feature`].
 pub fn describe_feature(tags: &Tags) -> Option<Feature> {
-    let name = clean_name(tags.get_first(&["name", "name:en", "brand"])?)?;
+    let name = tags.get_first(&["name", "name:en", "brand"]);
+    let name = clean_name(name.or_else(|| get_generic_name(tags))?)?;
     let default_population = get_default_population(tags);
     let kind = match default_population {
         Some(_) if tags.has_value("place", &["city"]) => PlaceKind::City,
@@ -68,6 +69,16 @@ pub fn locate_feature(feature: Feature, points: &[Coordinates]) -> Option<Featur
         coordinates,
         radius_meters: distances.fold(0.0, f64::max),
         ..feature
+    })
+}
+
+/// These are worth finding even without a name.
+fn get_generic_name(tags: &Tags) -> Option<&'static str> {
+    tags.iter().find_map(|tag| match tag {
+        ("tourism", "camp_site") => Some("Campsite"),
+        ("highway", "rest_area") => Some("Rest area"),
+        ("amenity", "fuel") => Some("Fuel station"),
+        _ => None,
     })
 }
 

@@ -2,8 +2,8 @@
 
 use any_ascii::any_ascii_char;
 use itertools::Itertools;
-use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
+use unicode_normalization::{UnicodeNormalization, is_nfc};
 
 const ABBREVIATIONS: &[(&str, &str)] = &[
     ("saint", "st"),
@@ -63,12 +63,14 @@ const SHORT_STREET_SUFFIX: &str = "str";
 /// Returns a name as it is displayed: composed, with single spaces. `None` if it is blank.
 pub fn clean_name(name: &str) -> Option<String> {
     let words = name.split(|c: char| c.is_whitespace() || c.is_control());
-    let name: String = words
-        .filter(|word| !word.is_empty())
-        .join(" ")
-        .nfc()
-        .collect();
-    (!name.is_empty()).then_some(name)
+    let name = words.filter(|word| !word.is_empty()).join(" ");
+    (!name.is_empty()).then(|| {
+        if is_nfc(&name) {
+            name
+        } else {
+            name.nfc().collect()
+        }
+    })
 }
 
 /// Returns the search key of a name. It contains only `a-z`, `0-9` and single spaces.
@@ -79,10 +81,10 @@ pub fn normalize_name(name: &str) -> String {
         .join(" ")
 }
 
-/// Returns the lowercase ASCII words of `text`, not abbreviated.
+/// Returns the lowercase ASCII words of a [cleaned](clean_name) text, not abbreviated.
 pub fn split_words(text: &str) -> Vec<String> {
     let mut ascii = String::with_capacity(text.len());
-    for character in text.nfc() {
+    for character in text.chars() {
         ascii.push_str(match character {
             '\'' | '’' | '‘' | '`' | '´' | '\u{ad}' | '\u{200b}'..='\u{200f}' => "",
             '&' => " and ",

@@ -111,3 +111,30 @@ pub fn find_landmarks(graph: &RoadGraph, legs: &[Leg]) -> Vec<Landmark> {
     }
     landmarks
 }
+
+#[cfg(test)]
+mod tests {
+    use super::parse_elevation;
+
+    #[test]
+    fn an_elevation_is_read_in_each_common_form() {
+        for text in [
+            "3250",
+            "3250 m",
+            "3249.6",
+            "3249,6",
+            "3,250",
+            "10,662 ft",
+            "10662'",
+        ] {
+            assert_eq!(parse_elevation(text), Some(3250), "{text}");
+        }
+    }
+
+    #[test]
+    fn an_unreadable_or_impossible_elevation_is_none() {
+        for text in ["", "high", "NaN", "1200;1300", "10662"] {
+            assert_eq!(parse_elevation(text), None, "{text}");
+        }
+    }
+}

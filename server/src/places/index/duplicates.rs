@@ -4,6 +4,7 @@ use std::mem::take;
 
 use itertools::Itertools;
 use petgraph::unionfind::UnionFind;
+use rayon::prelude::*;
 
 use super::Entry;
 use super::spatial::CircleIndex;
@@ -19,7 +20,7 @@ pub fn merge_duplicates(mut entries: Vec<Entry>) -> Vec<Entry> {
             get_category(&entry.feature),
         )
     };
-    entries.sort_by_cached_key(get_key);
+    entries.par_sort_by_cached_key(get_key);
 
     let mut merged = Vec::new();
     for (_, namesakes) in &entries.into_iter().chunk_by(get_key) {

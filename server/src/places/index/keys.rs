@@ -8,6 +8,7 @@ use crate::places::{Feature, PlaceKind};
 
 const SECONDARY_KEY_PENALTY: f32 = 1.5;
 const KIND_PENALTY: f32 = 1.0;
+const TRANSLATION_PENALTY: f32 = 0.3;
 /// A transliteration can coincide with an unrelated word in the Latin alphabet.
 const OTHER_SCRIPT_PENALTY: f32 = 3.0;
 /// The Jaro-Winkler similarity from which an alternate name counts as a spelling of the name.
@@ -45,26 +46,31 @@ pub fn list_keys(feature: &Feature) -> Vec<Key> {
     }
     for alternate in &feature.alternate_names {
         let text = normalize_name(alternate);
-        keys.push(
-            if alternate.contains(|character: char| character.is_ascii_alphabetic()) {
-                // "München" completes to Munich, but "New York Van Java" does not complete to Jakarta.
-                let is_spelling = name.get(..2) == text.get(..2)
-                    && strsim::jaro_winkler(&name, &text) >= MIN_SPELLING_SIMILARITY;
-                create_key(
-                    &text,
-                    SECONDARY_KEY_PENALTY,
-                    is_spelling || !feature.is_settlement(),
-                )
-            } else {
-                create_key(&text, OTHER_SCRIPT_PENALTY, false)
-            },
-        );
+        let is_latin = alternate.contains(|character: char| character.is_ascii_alphabetic());
+        keys.push(if !is_latin {
+            create_key(&text, OTHER_SCRIPT_PENALTY, false)
+        } else if feature.is_settlement() {
+            create_key(
+                &text,
+                SECONDARY_KEY_PENALTY,
+                is_spelling_variant(&name, &text),
+            )
+        } else {
+            create_key(&text, TRANSLATION_PENALTY, true)
+        });
     }
 
     keys.retain(|key| (1..=MAX_KEY_LENGTH).contains(&key.text.len()));
     keys.sort_by(|a, b| a.text.cmp(&b.text).then(b.weight.total_cmp(&a.weight)));
     keys.dedup_by(|a, b| a.text == b.text);
     keys
+}
+
+/// A town's alternate names include nicknames. "München" should complete to Munich, but
+/// "New York Van Java" should not complete to Jakarta.
+fn is_spelling_variant(name: &str, alternate: &str) -> bool {
+    name.get(..2) == alternate.get(..2)
+        && strsim::jaro_winkler(name, alternate) >= MIN_SPELLING_SIMILARITY
 }
 
 /// Returns the words by which people ask for any place of a kind: `camping akureyri`.

@@ -3,6 +3,7 @@
 use std::collections::HashSet;
 
 use itertools::Itertools;
+use rayon::prelude::*;
 
 use super::Entry;
 use super::spatial::EntryIndex;
@@ -24,11 +25,11 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
     let streets =
         EntryIndex::new(list_entries().filter(|entry| entry.feature.kind == PlaceKind::Street));
 
-    let labels = list_entries()
-        .map(format_label)
-        .zip(0_usize..)
-        .sorted()
-        .collect_vec();
+    let mut labels: Vec<_> = (0..all_entries.len())
+        .into_par_iter()
+        .map(|index| (format_label(all_entries[index]), index))
+        .collect();
+    labels.par_sort_unstable();
     let mut qualifiers = Vec::new();
     for group in labels
         .chunk_by(|a, b| a.0 == b.0)

@@ -1,6 +1,9 @@
 //! Writes batches to PostgreSQL, and reads back what an import needs.
 
+use std::iter::repeat;
+
 use itertools::Itertools;
+use rayon::prelude::*;
 use sqlx::PgConnection;
 
 use super::keys::{format_contexts, list_keys};
@@ -66,20 +69,16 @@ async fn save_keys(
     batch_id: i32,
     batch: &Batch,
 ) -> anyhow::Result<()> {
-    let entries = batch.entries.iter().chain(&batch.synonyms);
-    let owners = entries
+    let entries = batch.entries.par_iter().chain(&batch.synonyms);
+    let owners: Vec<_> = entries
         .map(|entry| (entry, format_contexts(entry)))
-        .collect_vec();
-    let mut keys = Vec::new();
-    for owner in &owners {
-        keys.extend(
-            list_keys(&owner.0.feature)
-                .into_iter()
-                .map(|key| (key, owner)),
-        );
-    }
+        .collect();
+    let mut keys: Vec<_> = owners
+        .par_iter()
+        .flat_map_iter(|owner| list_keys(&owner.0.feature).into_iter().zip(repeat(owner)))
+        .collect();
     // In this order a range of keys is contiguous on disk, and equal keys are read heaviest first.
-    keys.sort_unstable_by(|(a, _), (b, _)| a.text.cmp(&b.text).then(b.weight.total_cmp(&a.weight)));
+    keys.par_sort_by(|(a, _), (b, _)| a.text.cmp(&b.text).then(b.weight.total_cmp(&a.weight)));
 
     let rows = keys.into_iter().map(|(key, (entry, contexts))| {
         let position = entry.feature.coordinates;

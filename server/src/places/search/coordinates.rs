@@ -37,3 +37,32 @@ fn parse_angle(captures: &Captures, first_group: usize) -> Option<f64> {
         matches!(sign, Some("-" | "−")) || matches!(hemisphere, Some("S" | "s" | "W" | "w"));
     Some(if is_negative { -angle } else { angle })
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn a_position_is_read_in_each_common_form() {
+        let expected = Some(Coordinates {
+            lat: 39.5,
+            lon: -106.25,
+        });
+        for text in [
+            "39.5,-106.25",
+            " (39.5, −106.25) ",
+            "39.5 -106.25",
+            "39.5° N, 106.25° W",
+            "39°30'00.0\"N 106°15'00.0\"W",
+        ] {
+            assert_eq!(parse_coordinates(text), expected, "{text}");
+        }
+    }
+
+    #[test]
+    fn other_numbers_are_not_a_position() {
+        for text in ["91.0, 10.0", "39.5", "12 main st", "1, 2, 3"] {
+            assert_eq!(parse_coordinates(text), None, "{text}");
+        }
+    }
+}

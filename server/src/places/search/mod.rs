@@ -85,6 +85,9 @@ async fn rank_guesses(
         return Ok(());
     }
     ranking.add_guesses(lookup::find_in_context(connection, &query.list_loose_splits()).await?);
+    if ranking.count_places() > 0 && query.is_distinctive() {
+        return Ok(());
+    }
     for correction in query.list_corrections() {
         let is_prefix = ranking.count_places() == 0;
         ranking.add_guesses(lookup::find_corrections(connection, &correction, is_prefix).await?);

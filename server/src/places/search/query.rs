@@ -3,7 +3,7 @@
 use itertools::Itertools;
 
 use super::spelling::list_edit_patterns;
-use crate::places::normalize::{abbreviate_word, list_completions, split_words};
+use crate::places::normalize::{abbreviate_word, clean_name, list_completions, split_words};
 
 /// These bound the work that one query can cause.
 const MAX_WORDS: usize = 16;
@@ -11,6 +11,7 @@ const MAX_CORRECTION_LENGTH: usize = 50;
 const MAX_CORRECTION_CONTEXT_WORDS: usize = 2;
 /// Too many places resemble a shorter name.
 const MIN_GUESS_LENGTH: usize = 4;
+const MIN_DISTINCTIVE_LENGTH: usize = 10;
 
 /// The keys from `start` up to, but not including, `end`.
 ///
@@ -65,13 +66,18 @@ pub struct Query {
 impl Query {
     /// Returns `None` if `text` has no letters or digits.
     pub fn parse(text: &str) -> Option<Self> {
-        let mut words = split_words(text);
+        let mut words = split_words(&clean_name(text)?);
         words.truncate(MAX_WORDS);
         Self::from_words(words)
     }
 
     fn from_words(words: Vec<String>) -> Option<Self> {
         (!words.is_empty()).then_some(Self { words })
+    }
+
+    /// Whether the query is so long that a misspelling is unlikely to match a place by accident.
+    pub fn is_distinctive(&self) -> bool {
+        self.words.iter().map(String::len).sum::<usize>() >= MIN_DISTINCTIVE_LENGTH
     }
 
     /// Lists the query as typed, without a leading house number, and without any number.

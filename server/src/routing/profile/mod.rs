@@ -99,3 +99,6 @@ fn parse_class(highway: &str) -> Option<RoadClass> {
         _ => return None,
     })
 }
+
+#[cfg(test)]
+mod tests;

@@ -139,3 +139,6 @@ impl Router {
         Some(legs)
     }
 }
+
+#[cfg(test)]
+mod tests;
