@@ -8,7 +8,7 @@ const JUNE_SOLSTICE_MS = 171 * DAY_MS;
 const PRECIPITATION_THRESHOLD = 0.66;
 
 function hashCell(x: number, y: number, z: number): number {
-  const value = Math.sin(x * 127.1 + y * 311.7 + z * 74.7) * 43758.5453;
+  const value = Math.sin(x * 127.1 + y * 311.7 + z * 76.5) * 43758.5453;
   return value - Math.floor(value);
 }
 
@@ -57,10 +57,10 @@ export function getSampleWeather(
   const terrain = sampleNoise(lon * 1.1, lat * 1.1, 0);
   const front = sampleNoise((lon - hours * 0.12) / 2.2, lat / 1.8, hours / 30);
   const moisture = 0.8 * front + 0.2 * sampleNoise(lon * 1.5, lat * 1.5, hours / 5);
-  const climateC = 29 - 0.4 * Math.abs(lat) + 9 * season * Math.sin(2 * latitude);
+  const climateC = 5 + 24 * Math.cos(latitude) ** 5 + 10 * season * Math.sin(2 * latitude) ** 3;
   const dailyC = 5 * Math.cos(latitude) * Math.cos(hourAngle - 0.7);
   const temperatureC =
-    climateC + dailyC + 10 * (sampleNoise(lon / 9, lat / 9, hours / 70) - 0.5) - 7 * terrain + 1;
+    climateC + dailyC + 10 * (sampleNoise(lon / 9, lat / 9, hours / 70) - 0.5) - 7 * terrain;
 
   const isFoggy = moisture > 0.58 && Math.cos(hourAngle + 1.3) > 0.8;
   const precipitation = Math.max(0, moisture - PRECIPITATION_THRESHOLD) * 18;

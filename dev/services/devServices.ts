@@ -1,7 +1,13 @@
 import { createDeviceServices } from '../../src/services/deviceServices';
 import type { Services } from '../../src/services/services';
 import { previewWidgetService } from '../widget/previewWidgetService';
-import { createDevClock, createDevNetwork, devLocation, openDevDatabase } from './deviceStandIns';
+import {
+  addDistanceUnit,
+  createDevClock,
+  createDevNetwork,
+  devLocation,
+  openDevDatabase,
+} from './deviceStandIns';
 import { createDevBackend, createDevWeather } from './httpStandIns';
 
 /** The real services, each behind a thin layer that the dev menu controls. */
@@ -15,6 +21,7 @@ export function createDevServices(): Services {
     weather: createDevWeather(clock),
     network: createDevNetwork(device.network),
     location: devLocation,
+    getLocale: () => addDistanceUnit(device.getLocale()),
     openDatabase: () => openDevDatabase(device.openDatabase),
     widget: previewWidgetService,
   };

@@ -1,5 +1,6 @@
 import { MIGRATIONS, NewerDatabaseError } from '../../src/db/migrations';
 import type { SqlConnection } from '../../src/db/sql';
+import type { Locale } from '../../src/lib/settings/settings';
 import type { ClockService } from '../../src/services/clockService';
 import type { LocationService } from '../../src/services/locationService';
 import type { NetworkService } from '../../src/services/networkService';
@@ -48,6 +49,11 @@ export function createDevNetwork(network: NetworkService): NetworkService {
       return addSettingSubscription(unsubscribe, ({ faults }) => faults.network, notifyListener);
     },
   };
+}
+
+/** A browser reports its temperature unit but no measurement system. */
+export function addDistanceUnit(locale: Locale): Locale {
+  return locale.tempUnit === 'F' ? { ...locale, distanceUnit: 'mi' } : locale;
 }
 
 /** Always in Boulder. */

@@ -11,6 +11,9 @@ import {
 } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
+/** Replaced with a no-break space, so that "8:00 AM" and "1 h 45 min" never wrap. */
+const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:AM|PM|h|min|km|mi|m|ft)\b)|(?<=\d h) (?=\d)/g;
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -30,6 +33,7 @@ export function AppText({
   isNumeric,
   isCompact,
   style,
+  children,
   ...props
 }: AppTextProps): ReactElement {
   const palette = useTheme();
@@ -44,7 +48,9 @@ export function AppText({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '\u00a0') : children}
+    </Text>
   );
 }
 

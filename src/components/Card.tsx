@@ -1,19 +1,13 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { getShadow, useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 
-export function useCardStyle(): ViewStyle {
+export function useCardStyle(): ViewStyle[] {
   const palette = useTheme();
-  return {
-    padding: SPACING.lg,
-    gap: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.surface,
-    boxShadow: getShadow(palette),
-  };
+  return [styles.card, { backgroundColor: palette.surface, boxShadow: getShadow(palette) }];
 }
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
@@ -42,7 +36,7 @@ export function DividedList({ children }: { children: ReactNode }): ReactElement
 /** A card of rows with dividers between them. */
 export function ListCard({ children, ...props }: ViewProps): ReactElement {
   return (
-    <Card style={{ paddingVertical: 2 }} {...props}>
+    <Card style={styles.listCard} {...props}>
       <DividedList>{children}</DividedList>
     </Card>
   );
@@ -50,13 +44,14 @@ export function ListCard({ children, ...props }: ViewProps): ReactElement {
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
   return (
-    <AppText
-      role="heading"
-      variant="section"
-      color="secondaryText"
-      style={{ marginTop: SPACING.sm, marginBottom: -2, marginLeft: 2 }}
-    >
+    <AppText role="heading" variant="section" color="secondaryText" style={styles.sectionLabel}>
       {children}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, gap: SPACING.md, borderRadius: RADIUS.card },
+  listCard: { paddingVertical: 2 },
+  sectionLabel: { marginTop: SPACING.sm, marginBottom: -2, marginLeft: 2 },
+});

@@ -33,7 +33,7 @@ export function createStores(services: Services): Stores {
   const connection = createConnectionStore();
   const trips = createTripStore(services, settings);
   const routes = createRouteStore(services, connection);
-  const refresh = createRefreshStore(services, { settings, connection, trips, routes });
+  const refresh = createRefreshStore(services, { connection, trips, routes });
   const stores: StateStores = {
     settings,
     connection,

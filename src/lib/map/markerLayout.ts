@@ -1,4 +1,4 @@
-import { listAdjacentPairs, sortBy } from '../collections';
+import { getElement, listAdjacentPairs, sortBy } from '../collections';
 import type { SegmentForecast } from '../forecast/dayForecast';
 import type { ForecastPoint } from '../forecast/forecastPoints';
 import type { Stop } from '../trip/model';
@@ -11,6 +11,8 @@ export const STOP_LABEL_SIZE: Size = { width: 104, height: 16 };
 export const MARKER_GAP = 10;
 
 const DOT_SIZE: Size = { width: 12, height: 12 };
+/** A marker may clip the edge of a neighbouring dot, in square points. */
+const MAX_HIDDEN_DOT_AREA = 90;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_PILL_COUNT = 5;
 
@@ -88,42 +90,50 @@ export function layOutMarkers(
     ...projectCoordinates(item, camera),
     ...DOT_SIZE,
   });
-  const routeBoxes = points.map(getDotBox);
-  const occupiedBoxes = stops.map(getDotBox);
+  const dotBoxes = [...points, ...stops].map(getDotBox);
+  const markerBoxes: Box[] = [];
 
-  /** Takes the free side that hides the least of the route. */
   function placeMarker(
     item: ForecastPoint | Stop,
     size: Size,
     verticalSides: Side[],
-    allowsOverlap = false,
+    isRequired: boolean,
   ): void {
+    if (sides.has(item.id)) return;
     const position = getDotBox(item);
     const getOverlap = (side: Side, boxes: Box[]): number =>
       getOverlapArea(getBox(position, side, size), boxes);
-    const [side] = sortBy<Side>(
-      [...verticalSides, position.x > 0 ? 'left' : 'right'],
-      (candidate) => getOverlap(candidate, occupiedBoxes),
-      (candidate) => getOverlap(candidate, routeBoxes),
+    const side = getElement(
+      sortBy<Side>(
+        [...verticalSides, position.x > 0 ? 'left' : 'right'],
+        (candidate) => getOverlap(candidate, markerBoxes),
+        (candidate) => getOverlap(candidate, dotBoxes),
+      ),
+      0,
     );
-    if (!side || sides.has(item.id) || (!allowsOverlap && getOverlap(side, occupiedBoxes) > 0))
-      return;
+    const isFree =
+      getOverlap(side, markerBoxes) === 0 && getOverlap(side, dotBoxes) <= MAX_HIDDEN_DOT_AREA;
+    if (!isFree && !isRequired) return;
     sides.set(item.id, side);
-    occupiedBoxes.push(getBox(position, side, size), position);
+    markerBoxes.push(getBox(position, side, size));
+  }
+
+  function placePill(point: ForecastPoint, isRequired: boolean): void {
+    placeMarker(point, PILL_SIZE, ['above', 'below'], isRequired);
   }
 
   const rankedPoints = sortByImportance(points, selectedId);
-  for (const point of rankedPoints)
-    placeMarker(point, PILL_SIZE, ['above'], point.id === selectedId);
-  for (const allowsOverlap of [false, true]) {
-    for (const point of rankedPoints) {
-      if (sides.size < MIN_PILL_COUNT)
-        placeMarker(point, PILL_SIZE, ['below', 'above'], allowsOverlap);
-    }
+  for (const point of rankedPoints) {
+    if (point.id === selectedId || point.hazardKinds.length > 0)
+      placePill(point, point.id === selectedId);
   }
   for (const stop of stops) {
     const width = Math.min(STOP_LABEL_SIZE.width, stop.name.length * LABEL_CHARACTER_WIDTH);
-    placeMarker(stop, { ...STOP_LABEL_SIZE, width }, ['below', 'above']);
+    placeMarker(stop, { ...STOP_LABEL_SIZE, width }, ['below', 'above'], false);
+  }
+  for (const point of rankedPoints) placePill(point, false);
+  for (const point of rankedPoints) {
+    if (points.filter(({ id }) => sides.has(id)).length < MIN_PILL_COUNT) placePill(point, true);
   }
   return sides;
 }

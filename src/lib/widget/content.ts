@@ -1,4 +1,5 @@
 import { isStale } from '../forecast/freshness';
+import { summarizeWeather } from '../forecast/summary';
 import type { TripForecast } from '../forecast/tripForecast';
 import {
   CONDITION_LABELS,
@@ -48,7 +49,9 @@ export function getLatestDisplayedTime(forecast: TripForecast): Timestamp {
 
 function buildWidgetTrip(forecast: TripForecast, time: Timestamp, locale: Locale): WidgetTrip {
   const { trip, hazards, coverage, lastUpdatedAt } = forecast;
-  const { dominant, temperatureRange, precipProbability, isNight } = forecast.remainingSummary;
+  const { dominant, temperatureRange, precipProbability, isNight } = forecast.hasForecast
+    ? forecast.remainingSummary
+    : summarizeWeather([]);
   const departure = formatDateAndTime(getCurrentDeparture(forecast), time, locale);
   const conditionLabel = dominant ? CONDITION_LABELS[dominant.condition] : 'No forecast yet';
   const temperatures = temperatureRange && formatTemperatureRange(temperatureRange, locale);

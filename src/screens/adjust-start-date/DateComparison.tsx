@@ -63,7 +63,7 @@ export function DateComparison({
   }
 
   return (
-    <Screen sky={preview.summary.dominant?.condition}>
+    <Screen sky={preview.hasForecast ? preview.summary.dominant?.condition : undefined}>
       <ScreenHeader isDismissible title={title} />
       <StatusBanner forecast={current} onRetry={onRetry} />
       <ScreenContent hasFooter>
@@ -89,7 +89,7 @@ export function DateComparison({
             message="Choosing a later date skips the drives before it."
           />
         )}
-        {options.length > 0 && (isLoading || preview.summary.dominant) && (
+        {options.length > 0 && (isLoading || preview.hasForecast) && (
           <>
             <SectionLabel>{`Leave on ${formatDate(date, 'dddd')} at`}</SectionLabel>
             {repeats && <Caption>For comparing only: your usual time stays the same.</Caption>}

@@ -38,12 +38,12 @@ const DateCell = memo(function DateCell({
   isBest,
   onSelect,
 }: DateCellProps): ReactElement {
-  const { schedule, summary, isLessCertain } = candidate;
+  const { schedule, summary, hasForecast, isLessCertain } = candidate;
   const [hazard] = candidate.hazards;
   const { accent, accentFill } = useTheme();
   const date = schedule.startDate;
   const isToday = date === useToday(schedule.departure.timeZone);
-  const clearShare = summary.dominant && formatShare(getShare(summary.shares, 'clear'));
+  const clearShare = hasForecast ? formatShare(getShare(summary.shares, 'clear')) : null;
   const currentTag = isCurrent ? 'Current' : null;
   const tag = isBest ? 'Best' : currentTag;
   const label = joinParts(
@@ -75,7 +75,7 @@ const DateCell = memo(function DateCell({
       <AppText variant="subtitle" isCompact>
         {formatDate(date, 'D')}
       </AppText>
-      <PieChart shares={summary.dominant ? summary.shares : []} size={40} />
+      <PieChart shares={hasForecast ? summary.shares : []} size={40} />
       <AppText
         variant="footnote"
         color="secondaryText"

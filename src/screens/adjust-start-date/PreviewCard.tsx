@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Caption } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ArrowRightIcon, CheckIcon } from '../../components/icons';
+import { ArrowRightIcon } from '../../components/icons';
 import { Column, Row } from '../../components/layout';
 import { ConditionStrip } from '../../components/weather/ConditionStrip';
+import type { DriveForecast } from '../../lib/forecast/dayForecast';
+import { summarizeWeather } from '../../lib/forecast/summary';
 import type { TripForecast } from '../../lib/forecast/tripForecast';
 import { LESS_CERTAIN_LABEL } from '../../lib/format/conditions';
 import { formatDateRange, formatFullDate } from '../../lib/format/dates';
@@ -16,6 +17,8 @@ import type { IsoDate, Timestamp } from '../../lib/time/units';
 import { useNow, useToday } from '../../stores/hooks';
 import { DrivePreview } from '../shared/DrivePreview';
 import { FORECAST_GAPS, useForecastGap } from '../shared/useForecastGap';
+
+const NO_FORECAST: DriveForecast = { summary: summarizeWeather([]), hazards: [] };
 
 interface PreviewCardProps {
   preview: TripForecast;
@@ -39,7 +42,7 @@ function formatComparison(
 
 function StripRow({
   label,
-  forecast: { summary },
+  forecast: { summary, hasForecast },
 }: {
   label: string;
   forecast: TripForecast;
@@ -50,7 +53,7 @@ function StripRow({
         {label}
       </Caption>
       <Column fills>
-        <ConditionStrip runs={summary.dominant ? summary.runs : []} />
+        <ConditionStrip runs={hasForecast ? summary.runs : []} />
       </Column>
     </Row>
   );
@@ -67,7 +70,7 @@ export function PreviewCard({
   const now = useNow();
   const today = useToday();
   const gap = useForecastGap(preview);
-  const detail = preview.summary.dominant
+  const detail = preview.hasForecast
     ? joinParts(
         formatComparison(preview, current, now),
         preview.isLessCertain && LESS_CERTAIN_LABEL,
@@ -77,25 +80,15 @@ export function PreviewCard({
   return (
     <Card testID="date-preview">
       <DrivePreview
-        forecast={preview}
+        forecast={preview.hasForecast ? preview : NO_FORECAST}
         title={formatDateRange(preview.schedule, today)}
         detail={detail}
+        recommendation={isBest ? formatBestDateReason(preview, current) : undefined}
       />
       <Column gap="sm">
         <StripRow label="Current" forecast={current} />
         <StripRow label="New" forecast={preview} />
       </Column>
-      {isBest && (
-        <Row style={{ minHeight: 44 }}>
-          <Column fills>
-            <Badge
-              tone="accent"
-              icon={CheckIcon}
-              label={joinParts('Best date', formatBestDateReason(preview, current))}
-            />
-          </Column>
-        </Row>
-      )}
       {!isBest && bestDate !== null && (
         <Chip
           tone="accent"

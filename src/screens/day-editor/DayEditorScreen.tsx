@@ -37,7 +37,11 @@ export function DayEditorScreen({ navigation, route }: ScreenProps<'DayEditor'>)
   return (
     <Screen>
       <ScreenHeader title={formatDayTitle(schedule)} />
-      <ScrollViewContainer key={day.id} contentContainerStyle={useContentStyle(true)}>
+      {/* The container's gesture refers to the nested list's, so both must mount together. */}
+      <ScrollViewContainer
+        key={`${day.id},${day.skipsDriving}`}
+        contentContainerStyle={useContentStyle(true)}
+      >
         {day.skipsDriving ? (
           <Card>
             <Row gap="md">

@@ -44,6 +44,7 @@ export function StopList({
         initialNumToRender={day.restStops.length}
         panGesture={panGesture}
         shouldUpdateActiveItem
+        cellAnimations={{ opacity: 1 }}
         style={styles.list}
         renderItem={({ item: stop, index }) => (
           <RestStopRow

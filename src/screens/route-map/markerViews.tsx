@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Disc, Icon, IconDisc } from '../../components/Icon';
+import { Disc, Icon } from '../../components/Icon';
 import { MountainIcon, TriangleAlertIcon } from '../../components/icons';
 import { Row } from '../../components/layout';
 import { ConditionIcon } from '../../components/weather/ConditionIcon';
@@ -84,12 +84,14 @@ export const PointDot = memo(function PointDot({
   point: ForecastPoint;
   hasPill: boolean;
 }): ReactElement {
-  const { conditions, routeOutline } = useTheme();
+  const { conditions, routeOutline, text, background } = useTheme();
   const backgroundColor = hasPill ? LIGHT_PALETTE.surface : conditions[point.weather.condition];
   return (
     <View style={styles.box}>
       {point.landmark?.kind === 'pass' ? (
-        <IconDisc icon={MountainIcon} size={19} fill="text" color="background" />
+        <Disc size={20} style={{ backgroundColor: text }}>
+          <MountainIcon size={13} strokeWidth={3} color={background} />
+        </Disc>
       ) : (
         <Disc
           size={12}
@@ -105,10 +107,10 @@ export function StopDot(): ReactElement {
   return (
     <View style={styles.box}>
       <Disc
-        size={20}
+        size={17}
         style={{
           backgroundColor: LIGHT_PALETTE.surface,
-          borderWidth: 2,
+          borderWidth: 5,
           borderColor: routeOutline,
         }}
       />

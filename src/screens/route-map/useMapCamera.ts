@@ -5,7 +5,7 @@ import { fitCamera, isInViewport, type Camera, type Size } from '../../lib/map/c
 import type { RouteLine } from '../../lib/map/routeLines';
 
 /** Room at each edge for the markers of the outermost points. */
-const FIT_MARGIN = 54;
+const FIT_MARGIN = 48;
 const MIN_FIT_SIZE = 80;
 
 interface MapCamera {

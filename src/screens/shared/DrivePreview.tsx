@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText, Caption } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { CheckIcon } from '../../components/icons';
 import { Column, Row, useIsNarrow } from '../../components/layout';
 import { WarningBadge } from '../../components/weather/HazardIcon';
 import { PieChart } from '../../components/weather/PieChart';
@@ -15,6 +16,8 @@ interface DrivePreviewProps {
   forecast: DriveForecast;
   title: string;
   detail: string;
+  /** Says why this choice is the best. */
+  recommendation?: string;
 }
 
 /** The clear share and worst hazard of a date or hour that the user is considering. */
@@ -22,6 +25,7 @@ export function DrivePreview({
   forecast: { summary, hazards },
   title,
   detail,
+  recommendation,
 }: DrivePreviewProps): ReactElement {
   const now = useNow();
   const size = useIsNarrow() ? 84 : 104;
@@ -39,7 +43,11 @@ export function DrivePreview({
         </AppText>
         {detail !== '' && <Caption>{detail}</Caption>}
         {hazard && <WarningBadge label={formatHazardBadge(hazard, now)} />}
-        {!hazard && summary.isComplete && <Badge label={NO_HAZARDS_LABEL} />}
+        {recommendation !== undefined ? (
+          <Badge tone="accent" icon={CheckIcon} label={recommendation} />
+        ) : (
+          !hazard && summary.isComplete && <Badge label={NO_HAZARDS_LABEL} />
+        )}
       </Column>
     </Row>
   );

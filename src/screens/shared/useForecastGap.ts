@@ -33,7 +33,7 @@ export const FORECAST_GAPS: Record<ForecastGap, { icon: IconComponent; label: st
   'weather-failed': { icon: CloudOffIcon, label: 'The forecast didn’t load' },
 };
 
-/** The result applies only while `forecast` has no dominant condition. */
+/** The result applies only while `hasForecast` is false. */
 export function useForecastGap({
   trip,
   schedule,

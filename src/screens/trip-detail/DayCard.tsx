@@ -50,7 +50,7 @@ function DayHeading({
 export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement {
   const { tripId, day, isCurrent, overlap } = props;
   const { segments, dayIndex, lastStop } = day.schedule;
-  const { dominant, shares } = day.summary;
+  const { hasForecast, summary } = day;
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { accent } = useTheme();
@@ -80,7 +80,7 @@ export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement 
         {day.isBeyondHorizon ? (
           <PiePlaceholder icon={CalendarClockIcon} size={52} />
         ) : (
-          <PieChart shares={dominant ? shares : []} size={52} />
+          <PieChart shares={hasForecast ? summary.shares : []} size={52} />
         )}
         <DayHeading {...props}>
           <AppText variant="subtitle">{formatRouteEndpoints(segments)}</AppText>
@@ -95,10 +95,10 @@ export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement 
         />
       </Row>
       {overlap && <WarningBadge label={formatDayOverlap(overlap, locale)} />}
-      {dominant && day.isLessCertain && <Badge label={LESS_CERTAIN_LABEL} />}
-      {dominant && <TemperatureChart day={day} />}
+      {hasForecast && day.isLessCertain && <Badge label={LESS_CERTAIN_LABEL} />}
+      {hasForecast && <TemperatureChart day={day} />}
       <DayTimeline tripId={tripId} day={day} isCurrent={isCurrent} />
-      {dominant && !day.hasEnded && (
+      {hasForecast && !day.hasEnded && (
         <Button
           tone="accent"
           icon={ClockIcon}

@@ -65,7 +65,8 @@ export function HazardCard({ forecast }: { forecast: TripForecast }): ReactEleme
       onPress={() => navigation.navigate('AdjustStartDate', { tripId: trip.id })}
     />
   );
-  if (hazards.length === 0 && !remainingSummary.dominant) return adjustButton;
+  const hasForecastAhead = forecast.days.some((day) => day.hasForecast && !day.hasEnded);
+  if (hazards.length === 0 && !hasForecastAhead) return adjustButton;
 
   const isPartial = !remainingSummary.isComplete || totals.missingRouteCount > 0;
   return (

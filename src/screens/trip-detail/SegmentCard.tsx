@@ -18,9 +18,9 @@ import {
   formatSummary,
 } from '../../lib/format/conditions';
 import {
-  formatHazardName,
   formatLandmarkHeight,
   formatLandmarkName,
+  formatSegmentHazard,
 } from '../../lib/format/hazards';
 import { joinParts } from '../../lib/format/text';
 import { formatDayTime } from '../../lib/format/times';
@@ -117,9 +117,7 @@ function RoutedSegment({
       <Headline icon={icon} title={title ?? drive} detail={title && drive}>
         <Chevron />
       </Headline>
-      {hazard && (
-        <WarningBadge label={`${formatHazardName(hazard)} ${formatDayTime(hazard.time, locale)}`} />
-      )}
+      {hazard && <WarningBadge label={formatSegmentHazard(hazard, locale)} />}
       {summary.precipProbability !== null && !segment.isDriven && (
         <Caption>{formatPrecipProbability(summary.precipProbability)}</Caption>
       )}

@@ -10,7 +10,7 @@ import { ConditionIcon } from '../../components/weather/ConditionIcon';
 import { PieChart } from '../../components/weather/PieChart';
 import { PieLabel } from '../../components/weather/PieLabel';
 import { createRange } from '../../lib/collections';
-import type { WeatherSummary } from '../../lib/forecast/summary';
+import type { ConditionShare } from '../../lib/forecast/shares';
 import type { Coverage } from '../../lib/forecast/tripForecast';
 import { CONDITION_LABELS, describeShares, formatShare } from '../../lib/format/conditions';
 import { formatDuration } from '../../lib/format/units';
@@ -25,19 +25,19 @@ const LEGEND_HEIGHT = 176;
 const MIN_LEGEND_ROW_HEIGHT = 30;
 
 interface ShareBreakdownProps {
-  summary: WeatherSummary;
+  /** Largest known share first. */
+  shares: ConditionShare[];
   coverage: Coverage | null;
 }
 
-/** The trip's pie chart and legend, or their skeleton while `summary` has no forecast. */
-export function ShareBreakdown({ summary, coverage }: ShareBreakdownProps): ReactElement {
+/** The trip's pie chart and legend, or their skeleton while `shares` is empty. */
+export function ShareBreakdown({ shares, coverage }: ShareBreakdownProps): ReactElement {
   const { fill } = useTheme();
   const isNarrow = useIsNarrow();
   const size = isNarrow ? NARROW_CHART_SIZE : CHART_SIZE;
-  const shares = summary.dominant ? summary.shares : [];
   const [selectedCondition, setSelectedCondition] = useState<Condition | null>(null);
   const selectedShare = shares.find((share) => share.condition === selectedCondition);
-  const centerShare = selectedShare ?? summary.dominant;
+  const centerShare = selectedShare ?? shares[0];
   const minHeight = Math.min(
     TOUCH_TARGET,
     Math.max(MIN_LEGEND_ROW_HEIGHT, LEGEND_HEIGHT / shares.length),

@@ -25,13 +25,13 @@ const GAP_MESSAGES: Record<Exclude<ForecastGap, 'loading'>, string> = {
 };
 
 export function SummaryCard({ forecast }: { forecast: TripForecast }): ReactElement {
-  const { summary, totals, coverage } = forecast;
+  const { summary, totals, coverage, hasForecast } = forecast;
   const gap = useForecastGap(forecast);
   const partialLabel = formatPartialForecast(forecast);
   return (
     <Card testID="trip-summary">
-      {summary.dominant || gap === 'loading' ? (
-        <ShareBreakdown summary={summary} coverage={coverage} />
+      {hasForecast || gap === 'loading' ? (
+        <ShareBreakdown shares={hasForecast ? summary.shares : []} coverage={coverage} />
       ) : (
         <Row gap="lg">
           <PiePlaceholder icon={FORECAST_GAPS[gap].icon} size={64} />
@@ -42,10 +42,10 @@ export function SummaryCard({ forecast }: { forecast: TripForecast }): ReactElem
         </Row>
       )}
       {partialLabel !== null && <Badge icon={CalendarClockIcon} label={partialLabel} />}
-      {summary.dominant && forecast.isLessCertain && (
+      {hasForecast && forecast.isLessCertain && (
         <Badge label={`${LESS_CERTAIN_LABEL}: more than a week ahead`} />
       )}
-      {summary.dominant && totals.missingRouteCount > 0 && (
+      {hasForecast && totals.missingRouteCount > 0 && (
         <Badge
           icon={RouteOffIcon}
           label={`${formatCount(totals.missingRouteCount, 'segment')} not included`}

@@ -50,7 +50,7 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
   }
 
   return (
-    <Screen sky={forecast.summary.dominant?.condition}>
+    <Screen sky={forecast.hasForecast ? forecast.summary.dominant?.condition : undefined}>
       <ScreenHeader
         title={isScrolled ? record.trip.name : undefined}
         actions={

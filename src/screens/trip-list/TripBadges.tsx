@@ -21,7 +21,7 @@ interface TripBadgesProps {
 export function TripBadges({ forecast, isDetailed }: TripBadgesProps): ReactElement | null {
   const now = useNow();
   const locale = useLocale();
-  const { trip, summary, remainingSummary } = forecast;
+  const { trip, hasForecast, remainingSummary } = forecast;
   const [hazard] = forecast.hazards;
   const badges: ReactElement[] = [];
 
@@ -30,7 +30,7 @@ export function TripBadges({ forecast, isDetailed }: TripBadgesProps): ReactElem
       ? formatHazardSummary(hazard, now, locale)
       : formatHazardBadge(hazard, now);
     badges.push(<WarningBadge key="hazard" label={label} />);
-  } else if (forecast.isLessCertain && summary.dominant) {
+  } else if (forecast.isLessCertain && hasForecast) {
     badges.push(<Badge key="certainty" label={LESS_CERTAIN_LABEL} />);
   }
   if (isDetailed && remainingSummary.precipProbability !== null) {

@@ -64,7 +64,7 @@ function NextTripContent({ forecast, today, locale }: ContentProps): ReactElemen
         </Column>
         <TripPie forecast={forecast} size={86} showsShare />
       </Row>
-      <ConditionStrip runs={summary.dominant ? summary.runs : []} />
+      <ConditionStrip runs={forecast.hasForecast ? summary.runs : []} />
       <TripBadges forecast={forecast} isDetailed />
     </>
   );

@@ -21,7 +21,7 @@ export function TripPie({ forecast, size, showsShare }: TripPieProps): ReactElem
   const { secondaryText } = useTheme();
   const gap = useForecastGap(forecast);
   const { dominant, shares, isNight } = forecast.summary;
-  if (!dominant) {
+  if (!forecast.hasForecast || !dominant) {
     return gap === 'loading' ? (
       <PieChart shares={[]} size={size} />
     ) : (
@@ -47,8 +47,6 @@ export function TripPie({ forecast, size, showsShare }: TripPieProps): ReactElem
 /** Says why the chart is missing, or which days it covers. */
 export function ForecastNote({ forecast }: { forecast: TripForecast }): ReactElement | null {
   const gap = useForecastGap(forecast);
-  const note = forecast.summary.dominant
-    ? formatPartialForecast(forecast)
-    : FORECAST_GAPS[gap].label;
+  const note = forecast.hasForecast ? formatPartialForecast(forecast) : FORECAST_GAPS[gap].label;
   return note === null ? null : <Caption>{note}</Caption>;
 }
