@@ -1,9 +1,10 @@
 // Renders assets/artwork/*.svg to assets/images/*.png. Run it after changing the artwork.
-// CHROMIUM_PATH selects a browser other than Playwright's own.
 
 import { chromium, type Browser } from '@playwright/test';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+
+import { findChromium } from './chromium';
 
 interface ImageOptions {
   source?: string;
@@ -43,7 +44,7 @@ async function renderImage(browser: Browser, name: string, options: ImageOptions
 }
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const [name, options] of Object.entries(IMAGES)) await renderImage(browser, name, options);
   } finally {
