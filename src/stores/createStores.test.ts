@@ -9,13 +9,11 @@ import { HOUR_MS } from '../lib/time/units';
 
 const ACTIONS: Record<string, (app: LoadedStores, record: TripRecord) => unknown> = {
   changeStops: ({ stores }, { trip }) =>
-    stores.trips
-      .getState()
-      .saveTrip({
-        ...trip,
-        days: [buildDay([PLACES.frisco, PLACES.vail])],
-        departureOverrides: [],
-      }),
+    stores.trips.getState().saveTrip({
+      ...trip,
+      days: [buildDay([PLACES.frisco, PLACES.vail])],
+      departureOverrides: [],
+    }),
   clearForecasts: ({ stores }) => stores.trips.getState().clearForecasts(),
   deleteTrip: ({ stores }, { trip }) => stores.trips.getState().deleteTrip(trip.id),
   duplicateTrip: ({ stores }, { trip }) => stores.commands.duplicateTrip(trip),
