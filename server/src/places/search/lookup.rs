@@ -118,21 +118,30 @@ pub async fn find_corrections(
     correction: &Correction,
     is_prefix: bool,
 ) -> sqlx::Result<Vec<KeyMatch>> {
+    let literal_prefixes = correction
+        .patterns
+        .iter()
+        .filter_map(|pattern| pattern.split('_').next());
     sqlx::query_as(
         "SELECT place_id, weight, lat, lon, substr(key, length(pattern) + 1) AS untyped_suffix,
-                $2 AS typed_context, context
-         FROM unnest($1::text[]) AS pattern, LATERAL (
-             SELECT * FROM (
-                 SELECT * FROM place_keys
-                 WHERE key >= split_part(pattern, '_', 1) AND key < split_part(pattern, '_', 1) || '~'
-                 ORDER BY key LIMIT 10000
-             ) AS candidates
-             WHERE (key LIKE pattern OR ($3 AND matches_prefix AND key LIKE pattern || '%'))
-               AND context || nearby_context LIKE ALL ((SELECT to_word_patterns($2))::text[])
+                $3 AS typed_context, context
+         FROM unnest($1::text[], $2::text[]) AS edits (pattern, low), LATERAL (
+             SELECT DISTINCT key AS corrected_key FROM (
+                 SELECT key FROM place_keys
+                 WHERE key >= low AND key < low || '~' ORDER BY key LIMIT 10000
+             ) AS index_only_scan
+             WHERE key LIKE (SELECT pattern || CASE WHEN $4 THEN '%' ELSE '' END)
+             LIMIT 20
+         ) AS corrections, LATERAL (
+             SELECT * FROM place_keys
+             WHERE key = corrected_key AND (key LIKE pattern OR ($4 AND matches_prefix))
+               AND context || nearby_context LIKE ALL ((SELECT to_word_patterns($3))::text[])
              LIMIT 100
-         ) AS found",
+         ) AS found
+         LIMIT 1000",
     )
     .bind(&correction.patterns)
+    .bind(literal_prefixes.collect_vec())
     .bind(&correction.context)
     .bind(is_prefix)
     .fetch_all(connection)

@@ -5,7 +5,7 @@ use itertools::Itertools;
 use crate::places::normalize::{abbreviate_word, correct_common_word};
 
 /// An index cannot narrow a pattern with an early wildcard, so those positions try each letter.
-const MIN_WILDCARD_INDEX: usize = 3;
+const MIN_WILDCARD_INDEX: usize = 4;
 const LETTERS: &str = "abcdefghijklmnopqrstuvwxyz ";
 const WILDCARD_AND_SPACE: &str = "_ ";
 
