@@ -48,14 +48,8 @@ struct Drive {
 
 impl Drive {
     fn find_route(&self, router: &Router) -> Option<Route> {
-        let from = Coordinates {
-            lat: self.from_lat,
-            lon: self.from_lon,
-        };
-        let to = Coordinates {
-            lat: self.to_lat,
-            lon: self.to_lon,
-        };
+        let from = Coordinates { lat: self.from_lat, lon: self.from_lon };
+        let to = Coordinates { lat: self.to_lat, lon: self.to_lon };
         router.find_route(from, to).ok()
     }
 }
@@ -70,10 +64,7 @@ struct Totals {
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
-    let Arguments {
-        data_directory,
-        verbose,
-    } = Arguments::parse();
+    let Arguments { data_directory, verbose } = Arguments::parse();
     let published = read_drives(&data_directory.join("routes/published-drive-times.csv"))?;
     let entries: Vec<_> = read_dir(data_directory.join("osm"))?.try_collect()?;
 
@@ -89,9 +80,7 @@ async fn main() -> anyhow::Result<()> {
 
         for drive in published.iter().filter(|drive| drive.extract == extract) {
             let label = format!("{} to {}", drive.from_name, drive.to_name);
-            let route = drive
-                .find_route(&router)
-                .with_context(|| format!("no route: {label}"))?;
+            let route = drive.find_route(&router).with_context(|| format!("no route: {label}"))?;
             let minutes = f64::from(route.duration_seconds) / 60.0;
             let error = compute_error_percent(minutes, drive.published_minutes);
             totals.published_errors.push(error);
@@ -114,9 +103,7 @@ async fn import_router(path: PathBuf) -> anyhow::Result<Router> {
     let pool = database.open().await;
     import_osm(&pool, &[path]).await?;
     let blob = fetch_blob::<RoadGraph>(&mut *pool.acquire().await?).await?;
-    Ok(Router::new(
-        blob.context("the import stored no graph")?.decode()?,
-    ))
+    Ok(Router::new(blob.context("the import stored no graph")?.decode()?))
 }
 
 fn compare_with_osrm(extract: &str, router: &Router, pairs: &[Drive], totals: &mut Totals) {
@@ -127,10 +114,8 @@ fn compare_with_osrm(extract: &str, router: &Router, pairs: &[Drive], totals: &m
         };
         let error = compute_error_percent(route.distance_meters.into(), pair.distance_meters);
         similar_count += usize::from(error.abs() <= MAX_DISTANCE_ERROR_PERCENT);
-        duration_errors.push(compute_error_percent(
-            route.duration_seconds.into(),
-            pair.duration_seconds,
-        ));
+        duration_errors
+            .push(compute_error_percent(route.duration_seconds.into(), pair.duration_seconds));
     }
     let (pair_count, routed_count) = (pairs.len(), duration_errors.len());
     println!(
@@ -150,32 +135,14 @@ fn check_targets(totals: &Totals) -> anyhow::Result<()> {
     let absolute = compute_median(totals.published_errors.iter().map(|error| error.abs()));
     let results = [
         ("pairs with a route", routed, routed >= MIN_ROUTED_PERCENT),
-        (
-            "distance within 10% of OSRM's",
-            similar,
-            similar >= MIN_SIMILAR_PERCENT,
-        ),
-        (
-            "median signed duration error",
-            signed,
-            signed.abs() <= MAX_SIGNED_ERROR_PERCENT,
-        ),
-        (
-            "median absolute duration error",
-            absolute,
-            absolute < MAX_ABSOLUTE_ERROR_PERCENT,
-        ),
+        ("distance within 10% of OSRM's", similar, similar >= MIN_SIMILAR_PERCENT),
+        ("median signed duration error", signed, signed.abs() <= MAX_SIGNED_ERROR_PERCENT),
+        ("median absolute duration error", absolute, absolute < MAX_ABSOLUTE_ERROR_PERCENT),
     ];
     for (label, percent, is_met) in results {
-        println!(
-            "{} {label}: {percent:.1}%",
-            if is_met { "ok    " } else { "MISSED" }
-        );
+        println!("{} {label}: {percent:.1}%", if is_met { "ok    " } else { "MISSED" });
     }
-    ensure!(
-        results.iter().all(|result| result.2),
-        "an accuracy target was missed"
-    );
+    ensure!(results.iter().all(|result| result.2), "an accuracy target was missed");
     Ok(())
 }
 

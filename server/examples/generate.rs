@@ -66,15 +66,8 @@ fn write_roads(output: &mut impl Write, rng: &mut StdRng, size: u64) -> anyhow::
     let get_node_id = |[row, column]: [u64; 2]| row * size + column + 1;
     for (row, column) in iproduct!(0..size, 0..size) {
         let [lat, lon] = locate_junction([row, column]);
-        write!(
-            output,
-            "n{} x{lon:.6} y{lat:.6}",
-            get_node_id([row, column])
-        )?;
-        if get_through_class(row)
-            .and(get_through_class(column))
-            .is_some()
-        {
+        write!(output, "n{} x{lon:.6} y{lat:.6}", get_node_id([row, column]))?;
+        if get_through_class(row).and(get_through_class(column)).is_some() {
             write!(output, " Tplace=town,name={}", generate_name(rng, 4))?;
         }
         writeln!(output)?;
@@ -96,11 +89,7 @@ fn write_roads(output: &mut impl Write, rng: &mut StdRng, size: u64) -> anyhow::
 
         let ends = [step, step + 1].map(|step| if is_row { [line, step] } else { [step, line] });
         let [start, end] = ends.map(locate_junction);
-        write!(
-            ways,
-            "w{last_id} Thighway={class},name={name}%20%Road Nn{}",
-            get_node_id(ends[0])
-        )?;
+        write!(ways, "w{last_id} Thighway={class},name={name}%20%Road Nn{}", get_node_id(ends[0]))?;
         for index in 1..=SHAPE_NODE_COUNT {
             let share = index as f64 / (SHAPE_NODE_COUNT + 1) as f64;
             let jitter = 0.06 * (end[0] - start[0] + end[1] - start[1]);
@@ -137,16 +126,11 @@ fn write_towns(
             let mut columns = line.split('\t').map(String::from).collect_vec();
             let prefix = generate_name(rng, 2);
             for names in &mut columns[1..=3] {
-                *names = names
-                    .split_terminator(',')
-                    .map(|name| format!("{prefix}{name}"))
-                    .join(",");
+                *names =
+                    names.split_terminator(',').map(|name| format!("{prefix}{name}")).join(",");
             }
             for degrees in &mut columns[4..=5] {
-                *degrees = format!(
-                    "{:.5}",
-                    degrees.parse::<f64>()? * rng.random_range(0.99..1.0)
-                );
+                *degrees = format!("{:.5}", degrees.parse::<f64>()? * rng.random_range(0.99..1.0));
             }
             writeln!(output, "{}", columns.join("\t"))?;
         }

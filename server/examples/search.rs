@@ -18,18 +18,12 @@ type FormatQuery = fn(&str, &Area, &mut StdRng) -> String;
 /// A label, whether the request has an origin 30 km from the town, and the text of the query.
 const FORMS: [(&str, bool, FormatQuery); 7] = [
     ("name", false, |name, _, _| name.to_lowercase()),
-    ("name, state", false, |name, area, _| {
-        format!("{name}, {}", area.state_name)
-    }),
-    ("1 to 3 letters", false, |name, _, rng| {
-        name.chars().take(rng.random_range(1..=3)).collect()
-    }),
+    ("name, state", false, |name, area, _| format!("{name}, {}", area.state_name)),
+    ("1 to 3 letters", false, |name, _, rng| name.chars().take(rng.random_range(1..=3)).collect()),
     ("1 to 3 letters, nearby", true, |name, _, rng| {
         name.chars().take(rng.random_range(1..=3)).collect()
     }),
-    ("6 letters", false, |name, _, _| {
-        name.chars().take(6).collect()
-    }),
+    ("6 letters", false, |name, _, _| name.chars().take(6).collect()),
     ("misspelled", false, |name, _, rng| misspell_name(name, rng)),
     ("misspelled, country", false, |name, area, rng| {
         format!("{} {}", misspell_name(name, rng), area.country_code)
@@ -60,20 +54,12 @@ async fn main() -> anyhow::Result<()> {
     let mut all_latencies = Vec::new();
     for (label, has_origin, format_query) in FORMS {
         let (mut latencies, mut found_count) = (Vec::new(), 0);
-        for (
-            Feature {
-                name, coordinates, ..
-            },
-            area,
-        ) in towns.sample(&mut rng, QUERIES_PER_FORM)
-        {
+        for (Feature { name, coordinates, .. }, area) in towns.sample(&mut rng, QUERIES_PER_FORM) {
             let text = format_query(name, area, &mut rng);
             let mut request = client.get(&url).query(&[("q", &text)]);
             if has_origin {
-                request = request.query(&Coordinates {
-                    lat: coordinates.lat - 0.27,
-                    ..*coordinates
-                });
+                request =
+                    request.query(&Coordinates { lat: coordinates.lat - 0.27, ..*coordinates });
             }
 
             let start = Instant::now();
@@ -91,10 +77,7 @@ async fn main() -> anyhow::Result<()> {
             }
         }
         let found_percent = 100.0 * f64::from(found_count) / latencies.len() as f64;
-        println!(
-            "{label:24} {}, {found_percent:.1}% found",
-            format_latencies(&mut latencies)
-        );
+        println!("{label:24} {}, {found_percent:.1}% found", format_latencies(&mut latencies));
         all_latencies.extend(latencies);
     }
     println!("{:24} {}", "all", format_latencies(&mut all_latencies));

@@ -67,9 +67,7 @@ impl PackedCoordinates {
     }
 
     pub fn unpack(self) -> Coordinates {
-        let [lat, lon] = self
-            .0
-            .map(|units| f64::from(units) / FIXED_UNITS_PER_DEGREE);
+        let [lat, lon] = self.0.map(|units| f64::from(units) / FIXED_UNITS_PER_DEGREE);
         Coordinates { lat, lon }
     }
 }
@@ -88,12 +86,7 @@ impl Bounds {
     pub fn from_points(points: impl IntoIterator<Item = Coordinates>) -> Option<Self> {
         points
             .into_iter()
-            .map(|Coordinates { lat, lon }| Self {
-                south: lat,
-                west: lon,
-                north: lat,
-                east: lon,
-            })
+            .map(|Coordinates { lat, lon }| Self { south: lat, west: lon, north: lat, east: lon })
             .reduce(|a, b| Self {
                 south: a.south.min(b.south),
                 west: a.west.min(b.west),
@@ -103,10 +96,7 @@ impl Bounds {
     }
 
     pub fn get_center(self) -> Coordinates {
-        Coordinates {
-            lat: self.south.midpoint(self.north),
-            lon: self.west.midpoint(self.east),
-        }
+        Coordinates { lat: self.south.midpoint(self.north), lon: self.west.midpoint(self.east) }
     }
 }
 
@@ -119,10 +109,7 @@ pub struct LocalPlane {
 impl LocalPlane {
     pub fn new(origin: Coordinates) -> Self {
         let meters_per_lon_degree = METERS_PER_DEGREE * origin.lat.to_radians().cos();
-        Self {
-            origin,
-            meters_per_lon_degree,
-        }
+        Self { origin, meters_per_lon_degree }
     }
 
     /// Returns the box that extends `radius_meters` from the origin in each direction.

@@ -84,13 +84,8 @@ impl IntoResponse for ApiError {
         let (status, code) = self.get_status_and_code();
         let message = self.to_string();
         let mut response = (status, Json(ErrorBody { code, message })).into_response();
-        if let Self::RateLimited {
-            retry_after_seconds,
-        } = self
-        {
-            response
-                .headers_mut()
-                .insert(header::RETRY_AFTER, retry_after_seconds.into());
+        if let Self::RateLimited { retry_after_seconds } = self {
+            response.headers_mut().insert(header::RETRY_AFTER, retry_after_seconds.into());
         }
         response
     }

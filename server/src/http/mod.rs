@@ -53,10 +53,7 @@ pub fn build_app(state: Arc<AppState>, config: &Config) -> Router {
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed);
     if let Some(limiter) = rate_limit::ClientLimiter::start(config) {
-        app = app.layer(middleware::from_fn_with_state(
-            limiter,
-            rate_limit::limit_rate,
-        ));
+        app = app.layer(middleware::from_fn_with_state(limiter, rate_limit::limit_rate));
     }
     app = app.layer((
         middleware::from_fn(supervise_request),

@@ -32,10 +32,9 @@ pub struct SearchParameters {
 impl SearchParameters {
     fn get_origin(&self) -> Result<Option<Coordinates>, String> {
         match (self.lat, self.lon) {
-            (Some(lat), Some(lon)) => Coordinates { lat, lon }
-                .validate()
-                .map(Some)
-                .map_err(|error| error.to_string()),
+            (Some(lat), Some(lon)) => {
+                Coordinates { lat, lon }.validate().map(Some).map_err(|error| error.to_string())
+            }
             (Some(_), None) => Err("lon is required with lat".into()),
             (None, Some(_)) => Err("lat is required with lon".into()),
             (None, None) => Ok(None),
@@ -66,10 +65,9 @@ pub async fn search_places(
         return Err(ApiError::InvalidRequest(message));
     }
     let origin = parameters.get_origin().map_err(ApiError::InvalidRequest)?;
+    let _permit = state.search_permits.acquire().await;
     if !state.snapshot.load().is_database_available {
         return Err(ApiError::DatabaseUnavailable);
     }
-    Ok(Json(
-        search::search_places(&state.search_pool, &parameters.q, origin).await?,
-    ))
+    Ok(Json(search::search_places(&state.search_pool, &parameters.q, origin).await?))
 }

@@ -43,10 +43,7 @@ impl ClientLimiter {
             .iter()
             .flat_map(|value| value.as_bytes().split(|&byte| byte == b','));
         let mut client = peer.to_canonical();
-        while self
-            .trusted_proxies
-            .iter()
-            .any(|network| network.contains(&client))
+        while self.trusted_proxies.iter().any(|network| network.contains(&client))
             && let Some(sender) = entries.next_back().and_then(parse_forwarded_address)
         {
             client = sender.to_canonical();
@@ -62,9 +59,7 @@ impl ClientLimiter {
 /// Some proxies append the client's port.
 fn parse_forwarded_address(entry: &[u8]) -> Option<IpAddr> {
     let text = str::from_utf8(entry).ok()?.trim();
-    text.parse()
-        .or_else(|_| text.parse().map(|address: SocketAddr| address.ip()))
-        .ok()
+    text.parse().or_else(|_| text.parse().map(|address: SocketAddr| address.ip())).ok()
 }
 
 async fn evict_idle_clients(limiter: Weak<ClientLimiter>) {
@@ -85,9 +80,7 @@ pub async fn limit_rate(
         let client = limiter.identify_client(peer.ip(), request.headers());
         limiter.buckets.check_key(&client).map_err(|denial| {
             let delay = denial.wait_time_from(limiter.buckets.clock().now());
-            ApiError::RateLimited {
-                retry_after_seconds: delay.as_secs() + 1,
-            }
+            ApiError::RateLimited { retry_after_seconds: delay.as_secs() + 1 }
         })?;
     }
     Ok(next.run(request).await)

@@ -48,6 +48,5 @@ pub async fn find_route(
 }
 
 fn validate_stop(field: &str, stop: Coordinates) -> Result<Coordinates, ApiError> {
-    stop.validate()
-        .map_err(|error| ApiError::InvalidRequest(format!("{field}.{error}")))
+    stop.validate().map_err(|error| ApiError::InvalidRequest(format!("{field}.{error}")))
 }

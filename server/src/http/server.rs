@@ -35,20 +35,13 @@ pub struct Config {
 }
 
 fn parse_list<T>(text: &str, parse_item: fn(&str) -> anyhow::Result<T>) -> anyhow::Result<Vec<T>> {
-    text.split(',')
-        .map(str::trim)
-        .filter(|item| !item.is_empty())
-        .map(parse_item)
-        .collect()
+    text.split(',').map(str::trim).filter(|item| !item.is_empty()).map(parse_item).collect()
 }
 
 fn parse_origin(text: &str) -> anyhow::Result<HeaderValue> {
     let is_origin =
         Uri::from_str(text).is_ok_and(|uri| uri.scheme().is_some() && uri.path() == "/");
-    ensure!(
-        is_origin,
-        "{text:?} is not an origin such as https://app.example.com"
-    );
+    ensure!(is_origin, "{text:?} is not an origin such as https://app.example.com");
     Ok(text.trim_end_matches('/').parse()?)
 }
 
@@ -60,7 +53,8 @@ fn parse_network(text: &str) -> anyhow::Result<IpNet> {
 
 /// Serves until SIGTERM or Ctrl-C, then finishes the requests in progress.
 pub async fn serve(pool: PgPool, config: Config) -> anyhow::Result<()> {
-    let state = AppState::load(pool).await;
+    let state = AppState::load(&pool.connect_options()).await;
+    pool.close().await;
     tokio::spawn(state.clone().poll_database());
 
     let listener = TcpListener::bind(&config.listen_address)

@@ -4,18 +4,22 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use arc_swap::ArcSwap;
-use sqlx::postgres::PgPoolOptions;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{PgConnection, PgPool};
+use tokio::sync::Semaphore;
 
 use crate::places::index::count_towns;
 use crate::routing::{RoadGraph, Router};
 use crate::storage::blobs::{fetch_blob, get_blob_id};
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(1);
+const MAX_CONCURRENT_SEARCHES: u32 = 8;
 
 pub struct AppState {
     pub(super) search_pool: PgPool,
-    /// Separate from `search_pool`, so that a queue of searches is not mistaken for an outage.
+    /// Searches queue here and not in the pool, whose short timeout is for detecting an outage.
+    pub(super) search_permits: Semaphore,
     poll_pool: PgPool,
     pub(super) snapshot: ArcSwap<Snapshot>,
 }
@@ -30,14 +34,17 @@ pub(super) struct Snapshot {
 }
 
 impl AppState {
-    pub async fn load(search_pool: PgPool) -> Arc<Self> {
-        let poll_pool = PgPoolOptions::new()
-            .max_connections(1)
-            .acquire_timeout(POLL_INTERVAL)
-            .connect_lazy_with((*search_pool.connect_options()).clone());
+    pub async fn load(options: &PgConnectOptions) -> Arc<Self> {
+        let create_pool = |max_connections| {
+            PgPoolOptions::new()
+                .max_connections(max_connections)
+                .acquire_timeout(CONNECT_TIMEOUT)
+                .connect_lazy_with(options.clone())
+        };
         let state = Self {
-            search_pool,
-            poll_pool,
+            search_pool: create_pool(MAX_CONCURRENT_SEARCHES),
+            search_permits: Semaphore::new(MAX_CONCURRENT_SEARCHES as usize),
+            poll_pool: create_pool(1),
             snapshot: ArcSwap::default(),
         };
         state.refresh_snapshot().await;

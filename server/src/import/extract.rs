@@ -37,67 +37,34 @@ struct WayRecord {
 }
 
 pub fn read_extracts(paths: &[PathBuf]) -> anyhow::Result<Extract> {
-    let timestamps: Vec<_> = paths
-        .iter()
-        .map(|path| read_timestamp(path))
-        .try_collect()?;
-    let data_date = timestamps
-        .into_iter()
-        .flatten()
-        .min()
-        .unwrap_or(SystemTime::now().into());
+    let timestamps: Vec<_> = paths.iter().map(|path| read_timestamp(path)).try_collect()?;
+    let data_date = timestamps.into_iter().flatten().min().unwrap_or(SystemTime::now().into());
 
     let relations = read_relations(paths)?;
-    let member_ids = relations
-        .values()
-        .flat_map(|relation| &relation.way_ids)
-        .copied()
-        .collect();
+    let member_ids = relations.values().flat_map(|relation| &relation.way_ids).copied().collect();
     let ways = read_ways(paths, &member_ids)?;
     let mut network = RoadNetwork {
         ways: Vec::new(),
-        nodes: NodeTable::new(
-            ways.values()
-                .flat_map(|way| &way.node_ids)
-                .copied()
-                .collect(),
-        ),
+        nodes: NodeTable::new(ways.values().flat_map(|way| &way.node_ids).copied().collect()),
         controls: Default::default(),
         passes: Default::default(),
     };
     let mut features = read_nodes(paths, &mut network)?;
 
-    let find_point = |&id: &i64| {
-        network
-            .nodes
-            .find_node(id)
-            .map(|(_, coordinates)| coordinates)
-    };
+    let find_point = |&id: &i64| network.nodes.find_node(id).map(|(_, coordinates)| coordinates);
     for relation in relations.into_values() {
         let members = relation.way_ids.iter().filter_map(|id| ways.get(id));
-        let points = members
-            .flat_map(|way| &way.node_ids)
-            .filter_map(find_point)
-            .collect_vec();
+        let points = members.flat_map(|way| &way.node_ids).filter_map(find_point).collect_vec();
         features.extend(locate_feature(relation.feature, &points));
     }
-    for WayRecord {
-        node_ids,
-        road,
-        feature,
-    } in ways.into_values()
-    {
+    for WayRecord { node_ids, road, feature } in ways.into_values() {
         if let Some(feature) = feature {
             let points = node_ids.iter().filter_map(find_point).collect_vec();
             features.extend(locate_feature(*feature, &points));
         }
         network.ways.extend(road.map(|road| Way { node_ids, road }));
     }
-    Ok(Extract {
-        network,
-        features,
-        data_date,
-    })
+    Ok(Extract { network, features, data_date })
 }
 
 fn read_relations(paths: &[PathBuf]) -> anyhow::Result<BTreeMap<i64, RelationRecord>> {
@@ -108,9 +75,8 @@ fn read_relations(paths: &[PathBuf]) -> anyhow::Result<BTreeMap<i64, RelationRec
             if let Element::Relation(relation) = element
                 && let Some(feature) = describe_feature(&relation.tags().collect())
             {
-                let ways = relation
-                    .members()
-                    .filter(|member| member.member_type == RelMemberType::Way);
+                let ways =
+                    relation.members().filter(|member| member.member_type == RelMemberType::Way);
                 let way_ids = ways.map(|member| member.member_id).collect();
                 relations.insert(relation.id(), RelationRecord { way_ids, feature });
             }
@@ -137,21 +103,10 @@ fn read_ways(
             // An extract may clip a way at its border, so the longest copy wins.
             let is_longer = |other: &WayRecord| way.raw_refs().len() > other.node_ids.len();
             if is_needed && ways.get(&way.id()).is_none_or(is_longer) {
-                ways.insert(
-                    way.id(),
-                    WayRecord {
-                        node_ids: way.refs().collect(),
-                        road,
-                        feature,
-                    },
-                );
+                ways.insert(way.id(), WayRecord { node_ids: way.refs().collect(), road, feature });
             }
         })?;
-        ensure!(
-            has_road,
-            "{} contains no road that is open to cars",
-            path.display()
-        );
+        ensure!(has_road, "{} contains no road that is open to cars", path.display());
     }
     Ok(ways)
 }
@@ -166,37 +121,21 @@ fn read_nodes(paths: &[PathBuf], network: &mut RoadNetwork) -> anyhow::Result<Ve
         };
         network.nodes.set_coordinates(id, coordinates);
         if !tags.is_empty() {
-            network
-                .controls
-                .extend(Control::from_tags(&tags).map(|control| (id, control)));
-            network
-                .passes
-                .extend(Pass::from_tags(&tags).map(|pass| (id, pass)));
+            network.controls.extend(Control::from_tags(&tags).map(|control| (id, control)));
+            network.passes.extend(Pass::from_tags(&tags).map(|pass| (id, pass)));
             let feature = describe_feature(&tags);
-            features.extend(feature.map(|feature| {
-                (
-                    id,
-                    Feature {
-                        coordinates,
-                        ..feature
-                    },
-                )
-            }));
+            features.extend(feature.map(|feature| (id, Feature { coordinates, ..feature })));
         }
     };
     for path in paths {
         tracing::info!("reading nodes from {}", path.display());
         read_elements(path, |element| match element {
-            Element::Node(node) => add_node(
-                node.id(),
-                [node.nano_lat(), node.nano_lon()],
-                node.tags().collect(),
-            ),
-            Element::DenseNode(node) => add_node(
-                node.id(),
-                [node.nano_lat(), node.nano_lon()],
-                node.tags().collect(),
-            ),
+            Element::Node(node) => {
+                add_node(node.id(), [node.nano_lat(), node.nano_lon()], node.tags().collect())
+            }
+            Element::DenseNode(node) => {
+                add_node(node.id(), [node.nano_lat(), node.nano_lon()], node.tags().collect())
+            }
             Element::Way(_) | Element::Relation(_) => {}
         })?;
     }

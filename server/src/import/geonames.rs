@@ -38,12 +38,12 @@ fn read_rows<const COLUMN_COUNT: usize, T>(
         if line.trim().is_empty() {
             return Ok(None);
         }
-        let columns: Vec<_> = line.split('\t').map(str::trim).collect();
+        let mut columns: Vec<_> = line.split('\t').map(str::trim).collect();
+        while columns.len() > COLUMN_COUNT && columns.last() == Some(&"") {
+            columns.pop();
+        }
         parse_row(columns.as_slice().try_into().map_err(|_| {
-            anyhow!(
-                "expected {COLUMN_COUNT} tab-separated columns, found {}",
-                columns.len()
-            )
+            anyhow!("expected {COLUMN_COUNT} tab-separated columns, found {}", columns.len())
         })?)
     };
 
@@ -66,29 +66,19 @@ fn parse_town(
     columns: [&str; 19],
     state_names: &StateNames,
 ) -> anyhow::Result<Option<(Feature, Area)>> {
-    let [
-        _,
-        name,
-        ascii_name,
-        alternate_names,
-        lat,
-        lon,
-        class,
-        code,
-        ..,
-    ] = columns;
+    let [_, name, ascii_name, alternate_names, lat, lon, class, code, ..] = columns;
     let (country_code, state_code, population) = (columns[8], columns[10], columns[14]);
 
-    let coordinates = Coordinates {
-        lat: parse_number("latitude", lat)?,
-        lon: parse_number("longitude", lon)?,
-    };
+    let coordinates =
+        Coordinates { lat: parse_number("latitude", lat)?, lon: parse_number("longitude", lon)? };
     let population = match population {
         "" => 0,
-        text => parse_number::<u64>("population", text)?
-            .try_into()
-            .unwrap_or(i32::MAX),
+        text => parse_number::<u64>("population", text)?.try_into().unwrap_or(i32::MAX),
     };
+    ensure!(
+        matches!(country_code.as_bytes(), [] | [b'A'..=b'Z', b'A'..=b'Z']),
+        "country code {country_code:?} is not two capital letters"
+    );
     // Country dumps also list mountains and lakes (other classes), and towns that no longer exist.
     if !matches!(class, "P" | "") || matches!(code, "PPLH" | "PPLW") {
         return Ok(None);
@@ -103,14 +93,8 @@ fn parse_town(
     let feature = Feature {
         name: clean_name(name).context("name is empty")?,
         alternate_names,
-        kind: if population >= MIN_CITY_POPULATION {
-            PlaceKind::City
-        } else {
-            PlaceKind::Town
-        },
-        coordinates: coordinates
-            .validate()
-            .with_context(|| format!("position {lat}, {lon}"))?,
+        kind: if population >= MIN_CITY_POPULATION { PlaceKind::City } else { PlaceKind::Town },
+        coordinates: coordinates.validate().with_context(|| format!("position {lat}, {lon}"))?,
         radius_meters: 0.0,
         population,
         is_district: code == "PPLX",
@@ -126,6 +110,5 @@ fn parse_town(
 }
 
 fn parse_number<T: FromStr>(column: &str, text: &str) -> anyhow::Result<T> {
-    text.parse()
-        .map_err(|_| anyhow!("{column} {text:?} is not a valid number"))
+    text.parse().map_err(|_| anyhow!("{column} {text:?} is not a valid number"))
 }

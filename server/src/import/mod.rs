@@ -79,18 +79,12 @@ async fn index_osm_features(
     OsmFeatures(features): OsmFeatures,
 ) -> anyhow::Result<()> {
     let towns = index::load_geonames_towns(connection, &features).await?;
-    index::save_batch(
-        connection,
-        Source::Osm,
-        index::build_osm_batch(features, &towns),
-    )
-    .await
+    index::save_batch(connection, Source::Osm, index::build_osm_batch(features, &towns)).await
 }
 
 /// Imports run one at a time, because each reads what the other kind has stored.
 async fn begin_import(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
-    pool.begin_with("BEGIN; LOCK TABLE place_batches IN EXCLUSIVE MODE")
-        .await
+    pool.begin_with("BEGIN; LOCK TABLE place_batches IN EXCLUSIVE MODE").await
 }
 
 async fn commit_import(mut transaction: PgTransaction<'_>) -> anyhow::Result<()> {

@@ -7,15 +7,8 @@ use crate::osm::Tags;
 use crate::places::{Feature, PlaceKind, clean_name};
 use crate::routing::profile::Road;
 
-const ALTERNATE_NAME_KEYS: [&str; 7] = [
-    "alt_name",
-    "official_name",
-    "short_name",
-    "int_name",
-    "loc_name",
-    "iata",
-    "brand",
-];
+const ALTERNATE_NAME_KEYS: [&str; 7] =
+    ["alt_name", "official_name", "short_name", "int_name", "loc_name", "iata", "brand"];
 
 /// Returns the feature that `tags` describe. Its position is not set: see [`locate_feature`].
 pub fn describe_feature(tags: &Tags) -> Option<Feature> {
@@ -28,13 +21,8 @@ pub fn describe_feature(tags: &Tags) -> Option<Feature> {
         None => get_stop_kind(tags).or_else(|| is_street(tags).then_some(PlaceKind::Street))?,
     };
     let population = default_population.map_or(0, |default| {
-        let digits = tags
-            .get("population")
-            .map(|text| text.replace([',', '.', ' '], ""));
-        digits
-            .and_then(|digits| digits.parse().ok())
-            .filter(|&count| count > 0)
-            .unwrap_or(default)
+        let digits = tags.get("population").map(|text| text.replace([',', '.', ' '], ""));
+        digits.and_then(|digits| digits.parse().ok()).filter(|&count| count > 0).unwrap_or(default)
     });
     let alternate_names = tags
         .iter()
@@ -62,14 +50,8 @@ pub fn locate_feature(feature: Feature, points: &[Coordinates]) -> Option<Featur
         PlaceKind::Street if points.len() > 2 => points[points.len() / 2],
         _ => Bounds::from_points(points.iter().copied())?.get_center(),
     };
-    let distances = points
-        .iter()
-        .map(|&point| coordinates.measure_distance(point));
-    Some(Feature {
-        coordinates,
-        radius_meters: distances.fold(0.0, f64::max),
-        ..feature
-    })
+    let distances = points.iter().map(|&point| coordinates.measure_distance(point));
+    Some(Feature { coordinates, radius_meters: distances.fold(0.0, f64::max), ..feature })
 }
 
 /// These are worth finding even without a name.
@@ -84,9 +66,7 @@ fn get_generic_name(tags: &Tags) -> Option<&'static str> {
 
 /// Accepts `name:de` and `name:zh-Hant`, but not `name:etymology`.
 fn is_alternate_name_key(key: &str) -> bool {
-    let language = key
-        .strip_prefix("name:")
-        .and_then(|suffix| suffix.split('-').next());
+    let language = key.strip_prefix("name:").and_then(|suffix| suffix.split('-').next());
     language.is_some_and(|language| language.len() <= 3) || ALTERNATE_NAME_KEYS.contains(&key)
 }
 
@@ -110,11 +90,7 @@ fn get_stop_kind(tags: &Tags) -> Option<PlaceKind> {
         (PlaceKind::Fuel, "amenity", &["fuel", "charging_station"]),
         (PlaceKind::RestArea, "highway", &["rest_area", "services"]),
         (PlaceKind::RestArea, "tourism", &["picnic_site"]),
-        (
-            PlaceKind::Campsite,
-            "tourism",
-            &["camp_site", "caravan_site"],
-        ),
+        (PlaceKind::Campsite, "tourism", &["camp_site", "caravan_site"]),
         (PlaceKind::Hotel, "tourism", &["hotel", "motel", "hostel"]),
         (PlaceKind::Hotel, "tourism", &["guest_house", "apartment"]),
         (PlaceKind::Hotel, "tourism", &["chalet", "alpine_hut"]),
@@ -136,10 +112,7 @@ fn get_stop_kind(tags: &Tags) -> Option<PlaceKind> {
         (PlaceKind::Sight, "landuse", &["winter_sports"]),
         (PlaceKind::Sight, "amenity", &["ferry_terminal"]),
     ];
-    RULES
-        .iter()
-        .find(|(_, key, values)| tags.has_value(key, values))
-        .map(|rule| rule.0)
+    RULES.iter().find(|(_, key, values)| tags.has_value(key, values)).map(|rule| rule.0)
 }
 
 /// A pedestrian street is closed to cars, but it has addresses that people drive to.

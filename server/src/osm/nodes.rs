@@ -11,10 +11,7 @@ impl NodeTable {
         ids.sort_unstable();
         ids.dedup();
         ids.shrink_to_fit();
-        Self {
-            coordinates: vec![None; ids.len()],
-            sorted_ids: ids,
-        }
+        Self { coordinates: vec![None; ids.len()], sorted_ids: ids }
     }
 
     pub fn count_nodes(&self) -> usize {

@@ -24,18 +24,12 @@ fn describe_failure(path: &Path) -> String {
 fn validate_file(path: &Path) -> anyhow::Result<Option<DateTime<Utc>>> {
     let file_length = path.metadata()?.len();
     let mut reader = BlobReader::seekable_from_path(path)?;
-    let first_blob = reader
-        .next()
-        .context("the file is empty")?
-        .context("invalid file header")?;
+    let first_blob = reader.next().context("the file is empty")?.context("invalid file header")?;
     let BlobDecode::OsmHeader(header) = first_blob.decode()? else {
         bail!("the file header is missing");
     };
     for feature in header.required_features() {
-        ensure!(
-            SUPPORTED_FEATURES.contains(&feature.as_str()),
-            "unsupported feature {feature}"
-        );
+        ensure!(SUPPORTED_FEATURES.contains(&feature.as_str()), "unsupported feature {feature}");
     }
 
     // osmpbf takes some truncations for the end of the file, so add up the lengths of the blobs.
@@ -43,12 +37,7 @@ fn validate_file(path: &Path) -> anyhow::Result<Option<DateTime<Utc>>> {
     while let Some(Ok(_)) = reader.next_header_skip_blob() {
         end_offset = reader.seek_raw(std::io::SeekFrom::Current(0))?;
     }
-    ensure!(
-        end_offset == file_length,
-        "the file is truncated or corrupt; download it again"
-    );
+    ensure!(end_offset == file_length, "the file is truncated or corrupt; download it again");
 
-    Ok(header
-        .osmosis_replication_timestamp()
-        .and_then(DateTime::from_timestamp_secs))
+    Ok(header.osmosis_replication_timestamp().and_then(DateTime::from_timestamp_secs))
 }

@@ -26,9 +26,7 @@ impl<'a> Tags<'a> {
     /// Parses `key=value,key=value`.
     #[cfg(test)]
     pub fn parse(text: &'a str) -> Self {
-        text.split(',')
-            .filter_map(|tag| tag.split_once('='))
-            .collect()
+        text.split(',').filter_map(|tag| tag.split_once('=')).collect()
     }
 }
 

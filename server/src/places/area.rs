@@ -46,12 +46,7 @@ impl Area {
         for name in [self.state_name.as_str(), self.get_country_name()] {
             let normalized = normalize_name(name);
             if normalized.contains(' ') {
-                terms.push(
-                    normalized
-                        .split(' ')
-                        .filter_map(|word| word.chars().next())
-                        .collect(),
-                );
+                terms.push(normalized.split(' ').filter_map(|word| word.chars().next()).collect());
             }
             terms.push(normalized);
             let alias = ALIASES.iter().find(|alias| alias.0 == name);

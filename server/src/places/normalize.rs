@@ -64,21 +64,12 @@ const SHORT_STREET_SUFFIX: &str = "str";
 pub fn clean_name(name: &str) -> Option<String> {
     let words = name.split(|c: char| c.is_whitespace() || c.is_control());
     let name = words.filter(|word| !word.is_empty()).join(" ");
-    (!name.is_empty()).then(|| {
-        if is_nfc(&name) {
-            name
-        } else {
-            name.nfc().collect()
-        }
-    })
+    (!name.is_empty()).then(|| if is_nfc(&name) { name } else { name.nfc().collect() })
 }
 
 /// Returns the search key of a name. It contains only `a-z`, `0-9` and single spaces.
 pub fn normalize_name(name: &str) -> String {
-    split_words(name)
-        .iter()
-        .map(|word| abbreviate_word(word))
-        .join(" ")
+    split_words(name).iter().map(|word| abbreviate_word(word)).join(" ")
 }
 
 /// Returns the lowercase ASCII words of a [cleaned](clean_name) text, not abbreviated.
@@ -96,20 +87,14 @@ pub fn split_words(text: &str) -> Vec<String> {
         });
     }
     ascii.retain(|character| character.is_ascii_alphanumeric() || character == ' ');
-    ascii
-        .split_whitespace()
-        .map(str::to_ascii_lowercase)
-        .collect()
+    ascii.split_whitespace().map(str::to_ascii_lowercase).collect()
 }
 
 pub fn abbreviate_word(word: &str) -> &str {
     if let Some(stem) = word.strip_suffix(STREET_SUFFIX) {
         return &word[..stem.len() + SHORT_STREET_SUFFIX.len()];
     }
-    ABBREVIATIONS
-        .iter()
-        .find(|(long, _)| *long == word)
-        .map_or(word, |(_, short)| short)
+    ABBREVIATIONS.iter().find(|(long, _)| *long == word).map_or(word, |(_, short)| short)
 }
 
 /// Corrects one edit in a word that has an abbreviation: `sprngs` becomes `springs`.
@@ -118,9 +103,7 @@ pub fn correct_common_word(word: &str) -> &str {
     if abbreviate_word(word) != word {
         return word;
     }
-    long_words
-        .find(|long| strsim::osa_distance(long, word) == 1)
-        .unwrap_or(word)
+    long_words.find(|long| strsim::osa_distance(long, word) == 1).unwrap_or(word)
 }
 
 pub fn is_abbreviation(word: &str) -> bool {
@@ -129,16 +112,10 @@ pub fn is_abbreviation(word: &str) -> bool {
 
 /// Returns the abbreviations of the words that begin with `partial_word`: `st` for `stre`.
 pub fn list_completions(partial_word: &str) -> Vec<&str> {
-    let words = ABBREVIATIONS
-        .iter()
-        .filter(|(long, _)| long.starts_with(partial_word));
+    let words = ABBREVIATIONS.iter().filter(|(long, _)| long.starts_with(partial_word));
     let street = partial_word
         .rfind(SHORT_STREET_SUFFIX)
         .filter(|&start| STREET_SUFFIX.starts_with(&partial_word[start..]))
         .map(|start| &partial_word[..start + SHORT_STREET_SUFFIX.len()]);
-    words
-        .map(|(_, short)| *short)
-        .chain(street)
-        .unique()
-        .collect()
+    words.map(|(_, short)| *short).chain(street).unique().collect()
 }

@@ -15,13 +15,8 @@ use crate::geometry::Bounds;
 const MIN_NETWORK_JUNCTIONS: usize = 1000;
 
 pub fn build_graph(network: RoadNetwork, data_date: DateTime<Utc>) -> anyhow::Result<RoadGraph> {
-    let EdgeList {
-        junction_count,
-        mut edges,
-        shape_points,
-        passes,
-        tunnel_names,
-    } = split_ways(network);
+    let EdgeList { junction_count, mut edges, shape_points, passes, tunnel_names } =
+        split_ways(network);
     let bounds = Bounds::from_points(shape_points.iter().map(|point| point.unpack()))
         .context("the extracts contain no road that is open to cars")?;
 
@@ -31,10 +26,7 @@ pub fn build_graph(network: RoadNetwork, data_date: DateTime<Utc>) -> anyhow::Re
         .collect();
     mark_fragments(&mut edges);
 
-    tracing::info!(
-        "contracting {junction_count} junctions and {} edges",
-        edges.len()
-    );
+    tracing::info!("contracting {junction_count} junctions and {} edges", edges.len());
     let hierarchy = contract_edges(&edges);
     Ok(RoadGraph {
         data_date,
@@ -57,18 +49,11 @@ fn mark_fragments(edges: &mut [Edge]) {
     let min_size = largest_size.min(MIN_NETWORK_JUNCTIONS);
 
     let mut is_in_network = vec![false; graph.node_count()];
-    for junction in components
-        .iter()
-        .filter(|component| component.len() >= min_size)
-        .flatten()
-    {
+    for junction in components.iter().filter(|component| component.len() >= min_size).flatten() {
         is_in_network[junction.index()] = true;
     }
     for edge in edges {
-        edge.is_fragment = edge
-            .junctions
-            .iter()
-            .any(|&junction| !is_in_network[junction as usize]);
+        edge.is_fragment = edge.junctions.iter().any(|&junction| !is_in_network[junction as usize]);
     }
 }
 

@@ -25,29 +25,18 @@ pub fn split_ways(mut network: RoadNetwork) -> EdgeList {
     network.join_ways();
     network.sort_ways();
     let intersections = network.find_intersections();
-    let mut splitter = Splitter {
-        network: &network,
-        junction_ids: HashMap::new(),
-        output: EdgeList::default(),
-    };
+    let mut splitter =
+        Splitter { network: &network, junction_ids: HashMap::new(), output: EdgeList::default() };
     for way in &network.ways {
         let resolve_node = |&id: &i64| {
             let (index, coordinates) = network.nodes.find_node(id)?;
             let control = network.controls.get(&id).copied();
-            Some(RoadNode {
-                id,
-                coordinates,
-                control,
-                intersection: intersections[index],
-            })
+            Some(RoadNode { id, coordinates, control, intersection: intersections[index] })
         };
         let nodes: Vec<_> = way.node_ids.iter().map(resolve_node).collect();
         // A missing node leaves a gap: a line across it would be a road that may not exist.
         for run in nodes.split(Option::is_none) {
-            splitter.add_run(
-                &way.road,
-                &run.iter().flatten().copied().collect::<Vec<_>>(),
-            );
+            splitter.add_run(&way.road, &run.iter().flatten().copied().collect::<Vec<_>>());
         }
     }
     splitter.output
@@ -93,21 +82,14 @@ impl Splitter<'_> {
         let junctions = [self.assign_junction(first), self.assign_junction(last)];
 
         let plane = LocalPlane::new(first.coordinates);
-        let line: LineString = nodes
-            .iter()
-            .map(|node| plane.project(node.coordinates))
-            .collect();
+        let line: LineString = nodes.iter().map(|node| plane.project(node.coordinates)).collect();
         let shape_start = self.output.shape_points.len() as u32;
         for index in line.simplify_idx(SIMPLIFICATION_METERS) {
-            self.output
-                .shape_points
-                .push(PackedCoordinates::pack(nodes[index].coordinates));
+            self.output.shape_points.push(PackedCoordinates::pack(nodes[index].coordinates));
         }
 
         if let Some(name) = &road.tunnel_name {
-            self.output
-                .tunnel_names
-                .insert(shape_start, name.to_string());
+            self.output.tunnel_names.insert(shape_start, name.to_string());
         }
         self.output.edges.push(Edge {
             junctions,

@@ -88,9 +88,7 @@ impl Edge {
     }
 
     pub fn list_directions(&self) -> impl Iterator<Item = DirectedEdge<'_>> {
-        Direction::BOTH
-            .into_iter()
-            .filter_map(|direction| self.to_directed(direction))
+        Direction::BOTH.into_iter().filter_map(|direction| self.to_directed(direction))
     }
 
     fn to_directed(&self, direction: Direction) -> Option<DirectedEdge<'_>> {
@@ -124,11 +122,8 @@ impl RoadGraph {
         let indexes = self.edge_offsets[lower] as usize..self.edge_offsets[lower + 1] as usize;
         let mut lightest: Option<DirectedEdge> = None;
         for edge in &self.edges[indexes] {
-            let direction = if edge.junctions[0] == source {
-                Direction::Forward
-            } else {
-                Direction::Backward
-            };
+            let direction =
+                if edge.junctions[0] == source { Direction::Forward } else { Direction::Backward };
             if let Some(directed) = edge.to_directed(direction)
                 && (directed.source, directed.target) == (source, target)
                 && lightest.is_none_or(|other| directed.cost.weight < other.cost.weight)

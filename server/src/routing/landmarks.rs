@@ -51,25 +51,17 @@ impl Pass {
 
 /// Parses an `ele` tag to meters. A comma is a thousands separator if three digits follow it.
 fn parse_elevation(text: &str) -> Option<i32> {
-    let unit_start = text
-        .find(|c: char| c.is_alphabetic() || c == '\'')
-        .unwrap_or(text.len());
+    let unit_start = text.find(|c: char| c.is_alphabetic() || c == '\'').unwrap_or(text.len());
     let (number, unit) = text.split_at(unit_start);
     let meters_per_unit = match unit.trim().to_lowercase().as_str() {
         "" | "m" | "meters" | "metres" => 1.0,
         "ft" | "feet" | "'" => METERS_PER_FOOT,
         _ => return None,
     };
-    let has_thousands = number
-        .split_once(',')
-        .is_some_and(|(_, rest)| rest.trim().len() == 3);
-    let number = number
-        .replace(',', if has_thousands { "" } else { "." })
-        .replace(' ', "");
+    let has_thousands = number.split_once(',').is_some_and(|(_, rest)| rest.trim().len() == 3);
+    let number = number.replace(',', if has_thousands { "" } else { "." }).replace(' ', "");
     let meters = number.parse::<f64>().ok()? * meters_per_unit;
-    ROAD_ELEVATIONS_METERS
-        .contains(&meters)
-        .then_some(meters.round() as i32)
+    ROAD_ELEVATIONS_METERS.contains(&meters).then_some(meters.round() as i32)
 }
 
 pub fn find_landmarks(graph: &RoadGraph, legs: &[Leg]) -> Vec<Landmark> {
@@ -84,14 +76,7 @@ pub fn find_landmarks(graph: &RoadGraph, legs: &[Leg]) -> Vec<Landmark> {
         let mut add_landmark = |kind, name, elevation_meters| {
             let Coordinates { lat, lon } = first.get_first_point(graph);
             let distance_meters = offset_meters.round() as u32;
-            landmarks.push(Landmark {
-                kind,
-                name,
-                lat,
-                lon,
-                elevation_meters,
-                distance_meters,
-            });
+            landmarks.push(Landmark { kind, name, lat, lon, elevation_meters, distance_meters });
         };
 
         if first.start.is_none()
@@ -101,11 +86,7 @@ pub fn find_landmarks(graph: &RoadGraph, legs: &[Leg]) -> Vec<Landmark> {
         }
         if is_tunnel(first) && length_meters >= MIN_TUNNEL_METERS {
             let get_name = |leg: &Leg| graph.tunnel_names.get(&leg.directed.edge.shape.start);
-            add_landmark(
-                LandmarkKind::Tunnel,
-                section.iter().find_map(get_name).cloned(),
-                None,
-            );
+            add_landmark(LandmarkKind::Tunnel, section.iter().find_map(get_name).cloned(), None);
         }
         offset_meters += length_meters;
     }
@@ -118,15 +99,7 @@ mod tests {
 
     #[test]
     fn an_elevation_is_read_in_each_common_form() {
-        for text in [
-            "3250",
-            "3250 m",
-            "3249.6",
-            "3249,6",
-            "3,250",
-            "10,662 ft",
-            "10662'",
-        ] {
+        for text in ["3250", "3250 m", "3249.6", "3249,6", "3,250", "10,662 ft", "10662'"] {
             assert_eq!(parse_elevation(text), Some(3250), "{text}");
         }
     }

@@ -1,6 +1,6 @@
 //! Car routing on a contraction hierarchy.
 //!
-//! At import, [`profile`] interprets tags, `edges` splits ways at junctions and `build` prepares
+//! At import, [`profile`] interprets tags, `edges` splits the ways at junctions and `build` makes
 //! the [`RoadGraph`]. For a request, the [`Router`] snaps both stops to edges and searches between
 //! them, and `route` and `landmarks` describe the path.
 

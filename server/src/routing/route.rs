@@ -52,8 +52,7 @@ impl Leg<'_> {
     }
 
     pub fn get_first_point(&self, graph: &RoadGraph) -> Coordinates {
-        self.start
-            .map_or_else(|| self.get_shape_point(graph, 0), |snap| snap.coordinates)
+        self.start.map_or_else(|| self.get_shape_point(graph, 0), |snap| snap.coordinates)
     }
 
     /// `index` counts the edge's shape points in the direction of travel.

@@ -67,10 +67,7 @@ impl EdgeIndex {
                 .filter(|edge| edge.kind != EdgeKind::Ferry && is_eligible(edge))
                 .map(|edge| project_origin(graph, edge, &plane))
                 .filter(|snap| snap.distance_meters <= max_meters)
-                .min_by(|a, b| {
-                    a.get_penalized_distance()
-                        .total_cmp(&b.get_penalized_distance())
-                })
+                .min_by(|a, b| a.get_penalized_distance().total_cmp(&b.get_penalized_distance()))
                 .filter(|snap| snap.get_penalized_distance() <= radius)
         })
     }
@@ -102,29 +99,16 @@ fn project_origin<'a>(graph: &RoadGraph, edge: &'a Edge, plane: &LocalPlane) -> 
         length_meters += squared_length.sqrt();
     }
 
-    let (start, end) = (
-        shape[segment_index].unpack(),
-        shape[segment_index + 1].unpack(),
-    );
+    let (start, end) = (shape[segment_index].unpack(), shape[segment_index + 1].unpack());
     let coordinates = Coordinates {
         lat: start.lat + (end.lat - start.lat) * segment_fraction,
         lon: start.lon + (end.lon - start.lon) * segment_fraction,
     };
     let fraction = divide_or_zero(offset_meters, length_meters);
-    Snap {
-        edge,
-        coordinates,
-        segment_index,
-        fraction,
-        distance_meters,
-    }
+    Snap { edge, coordinates, segment_index, fraction, distance_meters }
 }
 
 /// Distinct nodes can have the same coordinates, so a length can be zero.
 fn divide_or_zero(dividend: f64, divisor: f64) -> f64 {
-    if divisor > 0.0 {
-        dividend / divisor
-    } else {
-        0.0
-    }
+    if divisor > 0.0 { dividend / divisor } else { 0.0 }
 }

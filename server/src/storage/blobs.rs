@@ -82,8 +82,5 @@ pub async fn fetch_blob<T: Blob>(
         format_version = Some(row.try_get("format_version")?);
         bytes.extend_from_slice(row.try_get("bytes")?);
     }
-    Ok(format_version.map(|format_version| EncodedBlob {
-        format_version,
-        bytes,
-    }))
+    Ok(format_version.map(|format_version| EncodedBlob { format_version, bytes }))
 }

@@ -12,8 +12,7 @@ use sqlx::{PgPool, Postgres};
 
 pub const DEFAULT_DATABASE_URL: &str = "postgres://postgres@localhost/fairmile";
 
-const MAX_CONNECTIONS: u32 = 8;
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(3);
 
 /// Connects to `url`, after creating its database if it is missing, and applies the migrations.
 pub async fn open_database(url: &str) -> anyhow::Result<PgPool> {
@@ -21,33 +20,22 @@ pub async fn open_database(url: &str) -> anyhow::Result<PgPool> {
         .await
         .context("cannot open the database; check that PostgreSQL is running at DATABASE_URL")?;
 
-    let is_read_replica: bool = sqlx::query_scalar("SELECT pg_is_in_recovery()")
-        .fetch_one(&pool)
-        .await?;
+    let is_read_replica: bool =
+        sqlx::query_scalar("SELECT pg_is_in_recovery()").fetch_one(&pool).await?;
     if !is_read_replica {
-        sqlx::migrate!()
-            .run(&pool)
-            .await
-            .context("cannot apply the migrations")?;
+        sqlx::migrate!().run(&pool).await.context("cannot apply the migrations")?;
     }
     Ok(pool)
 }
 
 async fn connect_or_create(url: &str) -> sqlx::Result<PgPool> {
     const UNKNOWN_DATABASE: &str = "3D000";
-    let connect = || {
-        PgPoolOptions::new()
-            .max_connections(MAX_CONNECTIONS)
-            .acquire_timeout(ACQUIRE_TIMEOUT)
-            .connect(url)
-    };
+    let connect = || PgPoolOptions::new().acquire_timeout(CONNECT_TIMEOUT).connect(url);
     match connect().await {
         Err(sqlx::Error::Database(error)) if error.code().as_deref() == Some(UNKNOWN_DATABASE) => {
             // Creation fails harmlessly if another process has just created the database.
             let creation = Postgres::create_database(url).await;
-            connect()
-                .await
-                .map_err(|error| creation.err().unwrap_or(error))
+            connect().await.map_err(|error| creation.err().unwrap_or(error))
         }
         result => result,
     }

@@ -16,9 +16,7 @@ pub async fn attach_partition(
 ) -> anyhow::Result<()> {
     let partition = format!("{table}_{batch_id}");
     let create = format!("CREATE TABLE {partition} (LIKE {table})");
-    sqlx::raw_sql(AssertSqlSafe(create))
-        .execute(&mut *connection)
-        .await?;
+    sqlx::raw_sql(AssertSqlSafe(create)).execute(&mut *connection).await?;
 
     let statement = format!("COPY {partition} FROM STDIN (FORMAT csv, FREEZE)");
     let mut copy = connection.copy_in_raw(&statement).await?;
@@ -40,9 +38,7 @@ pub async fn attach_partition(
         "ALTER TABLE {table} ATTACH PARTITION {partition} FOR VALUES IN ({batch_id});
          ANALYZE {partition}"
     );
-    sqlx::raw_sql(AssertSqlSafe(attach))
-        .execute(connection)
-        .await?;
+    sqlx::raw_sql(AssertSqlSafe(attach)).execute(connection).await?;
     Ok(())
 }
 
@@ -53,8 +49,6 @@ pub async fn drop_partition(
     batch_id: i32,
 ) -> sqlx::Result<()> {
     let statement = format!("DROP TABLE {table}_{batch_id}");
-    sqlx::raw_sql(AssertSqlSafe(statement))
-        .execute(connection)
-        .await?;
+    sqlx::raw_sql(AssertSqlSafe(statement)).execute(connection).await?;
     Ok(())
 }

@@ -69,10 +69,7 @@ async fn a_route_names_a_coordinate_out_of_range() {
     let app = TestApp::new().await;
     let response = app.find_route((0.0, 0.0), (0.0, 181.0)).await;
     assert_eq!(response.get_error(), (400, "invalid_request"));
-    assert_eq!(
-        response.get_message(),
-        "to.lon must be between -180 and 180"
-    );
+    assert_eq!(response.get_message(), "to.lon must be between -180 and 180");
 }
 
 #[tokio::test]

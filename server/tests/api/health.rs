@@ -7,17 +7,9 @@ use crate::support::TestApp;
 async fn set_database_available(app: &TestApp, is_available: bool) {
     let options = app.pool.connect_options();
     let name = options.get_database().unwrap();
-    let mut connection = (*options)
-        .clone()
-        .database("postgres")
-        .connect()
-        .await
-        .unwrap();
+    let mut connection = (*options).clone().database("postgres").connect().await.unwrap();
     let statement = format!("ALTER DATABASE {name} ALLOW_CONNECTIONS {is_available}");
-    sqlx::raw_sql(AssertSqlSafe(statement))
-        .execute(&mut connection)
-        .await
-        .unwrap();
+    sqlx::raw_sql(AssertSqlSafe(statement)).execute(&mut connection).await.unwrap();
     sqlx::query("SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1")
         .bind(name)
         .execute(&mut connection)

@@ -56,9 +56,7 @@ async fn an_extract_replaces_the_previous_places_but_not_the_towns() {
 #[tokio::test]
 async fn a_dump_replaces_the_previous_towns() {
     let app = TestApp::with_towns().await;
-    import_rows(&app, &format_row("Planken", "47.2"))
-        .await
-        .unwrap();
+    import_rows(&app, &format_row("Planken", "47.2")).await.unwrap();
     assert_eq!(app.search_labels("p").await, ["Planken (Liechtenstein)"]);
 }
 
@@ -96,9 +94,7 @@ async fn a_row_with_missing_columns_is_named_by_its_line() {
 #[tokio::test]
 async fn an_invalid_number_is_named_by_its_line_and_column() {
     let app = TestApp::new().await;
-    let error = import_rows(&app, &format_row("Vaduz", "47,1"))
-        .await
-        .unwrap_err();
+    let error = import_rows(&app, &format_row("Vaduz", "47,1")).await.unwrap_err();
     assert!(error.ends_with(r#"line 1: latitude "47,1" is not a valid number"#));
 }
 
@@ -113,11 +109,7 @@ async fn an_empty_dump_leaves_the_previous_towns() {
 #[tokio::test]
 async fn an_empty_extract_is_rejected() {
     let app = TestApp::new().await;
-    assert!(
-        get_extract_error(&app, b"")
-            .await
-            .ends_with("the file is empty")
-    );
+    assert!(get_extract_error(&app, b"").await.ends_with("the file is empty"));
 }
 
 #[tokio::test]
@@ -141,13 +133,8 @@ async fn an_extract_truncated_at_any_length_leaves_the_previous_roads() {
 #[tokio::test]
 async fn a_failure_after_the_towns_are_written_rolls_them_back() {
     let app = TestApp::with_towns_and_places().await;
-    sqlx::query("UPDATE blobs SET format_version = 0")
-        .execute(&app.pool)
-        .await
-        .unwrap();
-    let error = import_rows(&app, &format_row("Planken", "47.2"))
-        .await
-        .unwrap_err();
+    sqlx::query("UPDATE blobs SET format_version = 0").execute(&app.pool).await.unwrap();
+    let error = import_rows(&app, &format_row("Planken", "47.2")).await.unwrap_err();
     assert!(error.ends_with("run import-osm again"));
     assert!(app.search_places("planken").await.is_empty());
     assert_eq!(app.search_labels("vaduz").await, ["Vaduz (Liechtenstein)"]);
@@ -156,13 +143,24 @@ async fn a_failure_after_the_towns_are_written_rolls_them_back() {
 #[tokio::test]
 async fn a_graph_of_another_format_version_is_not_loaded() {
     let app = TestApp::with_extract("west").await;
-    import_osm(&app.pool, &[get_fixture_path("roads.osm.pbf")])
-        .await
-        .unwrap();
-    sqlx::query("UPDATE blobs SET format_version = 0")
-        .execute(&app.pool)
-        .await
-        .unwrap();
+    import_osm(&app.pool, &[get_fixture_path("roads.osm.pbf")]).await.unwrap();
+    sqlx::query("UPDATE blobs SET format_version = 0").execute(&app.pool).await.unwrap();
     app.state.refresh_snapshot().await;
     assert_eq!(app.get("/health").await.body["junctionCount"], 2);
+}
+
+#[tokio::test]
+async fn an_invalid_country_code_is_rejected() {
+    let app = TestApp::new().await;
+    let row = format_row("Vaduz", "47.1").replace("LI", "LI.");
+    let error = import_rows(&app, &row).await.unwrap_err();
+    assert!(error.ends_with(r#"line 1: country code "LI." is not two capital letters"#));
+}
+
+#[tokio::test]
+async fn a_town_whose_names_differ_by_an_article_appears_once() {
+    let app = TestApp::with_extract("west").await;
+    let row = format_row("El Borderton", "0.0").replace("9.5", "10.1");
+    import_rows(&app, &row).await.unwrap();
+    assert_eq!(app.search_places("borderton").await.len(), 1);
 }

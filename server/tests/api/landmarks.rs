@@ -24,10 +24,7 @@ async fn a_crossed_pass_has_its_name_position_and_elevation() {
 async fn passes_are_listed_in_driving_order() {
     let app = TestApp::with_extract("mountains").await;
     let response = app.find_route((0.0, 10.1), (0.0, 10.0)).await;
-    assert_eq!(
-        list_values(&response, "distanceMeters"),
-        json!([3336, 7784])
-    );
+    assert_eq!(list_values(&response, "distanceMeters"), json!([3336, 7784]));
 }
 
 #[tokio::test]

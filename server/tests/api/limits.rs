@@ -85,11 +85,8 @@ async fn forwarded_addresses_are_ignored_by_default() {
 #[tokio::test]
 async fn each_client_of_a_trusted_proxy_has_its_own_limit() {
     let app = start_limited_app(Some("10.0.0.0/8")).await;
-    let statuses = list_statuses(
-        &app,
-        &["192.0.2.1", "192.0.2.2", "192.0.2.1:4000, 10.0.0.2"],
-    )
-    .await;
+    let statuses =
+        list_statuses(&app, &["192.0.2.1", "192.0.2.2", "192.0.2.1:4000, 10.0.0.2"]).await;
     assert_eq!(statuses, [200, 200, 429]);
 }
 

@@ -23,11 +23,7 @@ async fn an_address_finds_its_street() {
         "charlottetown queen st",
     ] {
         let labels = app.search_labels(query).await;
-        assert_eq!(
-            labels,
-            ["Queen Street (Charlottetown, Prince Edward Island)"],
-            "{query}"
-        );
+        assert_eq!(labels, ["Queen Street (Charlottetown, Prince Edward Island)"], "{query}");
     }
 }
 
@@ -35,21 +31,15 @@ async fn an_address_finds_its_street() {
 async fn a_partly_typed_street_type_finds_the_street() {
     let app = TestApp::with_towns_and_places().await;
     let labels = app.search_labels("queen stre").await;
-    assert_eq!(
-        labels[0],
-        "Queen Street (Charlottetown, Prince Edward Island)"
-    );
+    assert_eq!(labels[0], "Queen Street (Charlottetown, Prince Edward Island)");
 }
 
 #[tokio::test]
 async fn a_german_street_is_found_however_it_is_abbreviated() {
     let app = TestApp::with_towns_and_places().await;
-    for query in [
-        "goethestr leipzig",
-        "Goethestrasse 5, Leipzig",
-        "goethe str leipzig",
-        "goethestra",
-    ] {
+    for query in
+        ["goethestr leipzig", "Goethestrasse 5, Leipzig", "goethe str leipzig", "goethestra"]
+    {
         let labels = app.search_labels(query).await;
         assert_eq!(labels, ["Goethestraße (Leipzig, Saxony)"], "{query}");
     }
@@ -67,10 +57,7 @@ async fn a_nearby_street_precedes_a_distant_city() {
     let app = TestApp::with_towns_and_places().await;
     let response = app.get("/places?q=queen&lat=46.235&lon=-63.13").await;
     assert_eq!(response.body[0]["name"], "Queen Street");
-    assert_eq!(
-        response.body[0]["region"],
-        "Charlottetown, Prince Edward Island"
-    );
+    assert_eq!(response.body[0]["region"], "Charlottetown, Prince Edward Island");
 }
 
 #[tokio::test]
@@ -78,11 +65,7 @@ async fn a_town_in_both_sources_appears_once_under_all_its_names() {
     let app = TestApp::with_towns_and_places().await;
     for query in ["charlottetown", "baile shearlot"] {
         let labels = app.search_labels(query).await;
-        assert_eq!(
-            labels,
-            ["Charlottetown (Prince Edward Island, Canada)"],
-            "{query}"
-        );
+        assert_eq!(labels, ["Charlottetown (Prince Edward Island, Canada)"], "{query}");
     }
 }
 
@@ -104,11 +87,7 @@ async fn a_stop_is_found_by_its_kind_and_town() {
     let app = TestApp::with_towns_and_places().await;
     for query in ["camping cavendish", "cavendish campground"] {
         let labels = app.search_labels(query).await;
-        assert_eq!(
-            labels,
-            ["Campsite (Cavendish, Prince Edward Island)"],
-            "{query}"
-        );
+        assert_eq!(labels, ["Campsite (Cavendish, Prince Edward Island)"], "{query}");
     }
 }
 
@@ -116,10 +95,7 @@ async fn a_stop_is_found_by_its_kind_and_town() {
 async fn words_in_the_middle_of_a_name_can_be_omitted() {
     let app = TestApp::with_towns_and_places().await;
     let labels = app.search_labels("brackley airport").await;
-    assert_eq!(
-        labels,
-        ["Brackley Regional Airport (Charlottetown, Prince Edward Island)"]
-    );
+    assert_eq!(labels, ["Brackley Regional Airport (Charlottetown, Prince Edward Island)"]);
 }
 
 #[tokio::test]

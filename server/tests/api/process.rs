@@ -20,11 +20,8 @@ fn create_command(database: &ScratchDatabase) -> Command {
 
 /// Returns the process and the address that it listens on.
 async fn start_server(database: &ScratchDatabase) -> (Child, String) {
-    let mut server = create_command(database)
-        .arg("serve")
-        .env("LISTEN_ADDRESS", "127.0.0.1:0")
-        .spawn()
-        .unwrap();
+    let mut server =
+        create_command(database).arg("serve").env("LISTEN_ADDRESS", "127.0.0.1:0").spawn().unwrap();
     let mut log = BufReader::new(server.stderr.as_mut().unwrap()).lines();
     while let Some(line) = log.next_line().await.unwrap() {
         if let Some((_, address)) = line.split_once("listening on http://") {
@@ -47,11 +44,7 @@ async fn sigterm_finishes_a_request_in_progress() {
     client.read_line(&mut response).await.unwrap();
 
     let terminate = format!("kill -TERM {}", server.id().unwrap());
-    Command::new("sh")
-        .args(["-c", &terminate])
-        .status()
-        .await
-        .unwrap();
+    Command::new("sh").args(["-c", &terminate]).status().await.unwrap();
     while TcpStream::connect(&address).await.is_ok() {}
     client.write_all(b"{}").await.unwrap();
     client.read_to_string(&mut response).await.unwrap();
@@ -63,15 +56,8 @@ async fn sigterm_finishes_a_request_in_progress() {
 #[tokio::test]
 async fn a_failed_import_exits_with_status_1_and_names_the_file() {
     let database = ScratchDatabase::new();
-    let output = create_command(&database)
-        .args(["import-osm", "missing.osm.pbf"])
-        .output()
-        .await
-        .unwrap();
+    let output =
+        create_command(&database).args(["import-osm", "missing.osm.pbf"]).output().await.unwrap();
     assert_eq!(output.status.code(), Some(1));
-    assert!(
-        output
-            .stderr
-            .starts_with(b"error: cannot read missing.osm.pbf")
-    );
+    assert!(output.stderr.starts_with(b"error: cannot read missing.osm.pbf"));
 }

@@ -18,10 +18,7 @@ async fn stops_on_one_edge_snap_to_their_nearest_positions() {
 async fn the_polyline_keeps_bends_and_drops_deviations_under_ten_meters() {
     let app = TestApp::with_extract("roads").await;
     let response = app.find_route((0.0, 10.1), (0.0, 10.0)).await;
-    assert_eq!(
-        decode_points(&response),
-        [(0.0, 10.1), (0.001, 10.075), (0.0, 10.05), (0.0, 10.0)]
-    );
+    assert_eq!(decode_points(&response), [(0.0, 10.1), (0.001, 10.075), (0.0, 10.05), (0.0, 10.0)]);
 }
 
 #[tokio::test]
@@ -185,10 +182,7 @@ async fn a_stop_over_five_kilometers_from_a_road_is_named_in_the_error() {
     let app = TestApp::with_extract("roads").await;
     let response = app.find_route((0.0, 10.0), (-0.046, 10.01)).await;
     assert_eq!(response.get_error(), (422, "no_road_nearby"));
-    assert_eq!(
-        response.get_message(),
-        "to is more than 5000 m from the nearest road"
-    );
+    assert_eq!(response.get_message(), "to is more than 5000 m from the nearest road");
 }
 
 #[tokio::test]

@@ -66,13 +66,7 @@ async fn the_beginning_of_a_nickname_does_not_match() {
 async fn a_word_with_an_abbreviation_also_begins_longer_words() {
     let app = TestApp::with_towns().await;
     let labels = app.search_labels("fort").await;
-    assert_eq!(
-        labels,
-        [
-            "Fortaleza (Brazil)",
-            "Fort Collins (Colorado, United States)"
-        ]
-    );
+    assert_eq!(labels, ["Fortaleza (Brazil)", "Fort Collins (Colorado, United States)"]);
 }
 
 #[tokio::test]
@@ -115,18 +109,9 @@ async fn unknown_words_after_a_comma_are_ignored() {
 #[tokio::test]
 async fn one_edit_is_corrected_in_a_name_or_its_beginning() {
     let app = TestApp::with_towns().await;
-    for query in [
-        "harrisbrug",
-        "harisburg",
-        "jarrisburg",
-        "harrisbuurg",
-        "harisb",
-    ] {
+    for query in ["harrisbrug", "harisburg", "jarrisburg", "harrisbuurg", "harisb"] {
         let labels = app.search_labels(query).await;
-        assert_eq!(
-            labels[0], "Harrisburg (Pennsylvania, United States)",
-            "{query}"
-        );
+        assert_eq!(labels[0], "Harrisburg (Pennsylvania, United States)", "{query}");
     }
 }
 
@@ -172,16 +157,7 @@ async fn coordinates_are_their_own_name_without_towns() {
 #[tokio::test]
 async fn symbols_and_sql_match_nothing() {
     let app = TestApp::with_towns().await;
-    for query in [
-        "",
-        "%",
-        "_",
-        "'",
-        "\\",
-        "\0",
-        "🚗",
-        "'; DROP TABLE places; --",
-    ] {
+    for query in ["", "%", "_", "'", "\\", "\0", "🚗", "'; DROP TABLE places; --"] {
         assert!(app.search_places(query).await.is_empty(), "{query:?}");
     }
 }

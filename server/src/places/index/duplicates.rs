@@ -14,12 +14,8 @@ use crate::places::{Feature, PlaceKind};
 
 /// Entries merge if they have the same name and category, and lie next to each other.
 pub fn merge_duplicates(mut entries: Vec<Entry>) -> Vec<Entry> {
-    let get_key = |entry: &Entry| {
-        (
-            normalize_name(&entry.feature.name),
-            get_category(&entry.feature),
-        )
-    };
+    let get_key =
+        |entry: &Entry| (normalize_name(&entry.feature.name), get_category(&entry.feature));
     entries.par_sort_by_cached_key(get_key);
 
     let mut merged = Vec::new();
@@ -28,10 +24,7 @@ pub fn merge_duplicates(mut entries: Vec<Entry>) -> Vec<Entry> {
         let get_place_key =
             |(cluster_id, entry): &(usize, Entry)| (*cluster_id, get_division(entry));
         let members = find_clusters(&namesakes).into_iter().zip(namesakes);
-        for (_, place) in &members
-            .sorted_by_cached_key(get_place_key)
-            .chunk_by(get_place_key)
-        {
+        for (_, place) in &members.sorted_by_cached_key(get_place_key).chunk_by(get_place_key) {
             merged.extend(merge_cluster(place.map(|(_, entry)| entry).collect()));
         }
     }
@@ -102,13 +95,9 @@ fn merge_cluster(mut cluster: Vec<Entry>) -> Option<Entry> {
         Category::Settlement if feature.radius_meters > 0.0 => feature.radius_meters,
         _ => -f64::from(feature.get_weight()),
     };
-    let alternate_names = cluster
-        .iter_mut()
-        .map(|entry| take(&mut entry.feature.alternate_names))
-        .concat();
-    let mut merged = cluster
-        .into_iter()
-        .min_by(|a, b| get_rank(a).total_cmp(&get_rank(b)))?;
+    let alternate_names =
+        cluster.iter_mut().map(|entry| take(&mut entry.feature.alternate_names)).concat();
+    let mut merged = cluster.into_iter().min_by(|a, b| get_rank(a).total_cmp(&get_rank(b)))?;
     merged.feature.alternate_names = alternate_names;
     Some(merged)
 }

@@ -50,11 +50,7 @@ pub fn list_keys(feature: &Feature) -> Vec<Key> {
         keys.push(if !is_latin {
             create_key(&text, OTHER_SCRIPT_PENALTY, false)
         } else if feature.is_settlement() {
-            create_key(
-                &text,
-                SECONDARY_KEY_PENALTY,
-                is_spelling_variant(&name, &text),
-            )
+            create_key(&text, SECONDARY_KEY_PENALTY, is_spelling_variant(&name, &text))
         } else {
             create_key(&text, TRANSLATION_PENALTY, true)
         });
@@ -94,17 +90,10 @@ pub fn format_contexts(entry: &Entry) -> [String; 2] {
         // These let a query skip words: `keflavik airport` for Keflavík International Airport.
         let name = normalize_name(&entry.feature.name);
         own_terms.extend(name.split(' ').skip(1).map(String::from));
-        own_terms.extend(
-            list_kind_words(entry.feature.kind)
-                .iter()
-                .map(|&word| word.into()),
-        );
+        own_terms.extend(list_kind_words(entry.feature.kind).iter().map(|&word| word.into()));
     }
     [own_terms, town_names.collect()].map(|terms| {
-        let mut words = terms
-            .iter()
-            .flat_map(|term| term.split_whitespace())
-            .unique();
+        let mut words = terms.iter().flat_map(|term| term.split_whitespace()).unique();
         format!(" {} ", words.join(" "))
     })
 }

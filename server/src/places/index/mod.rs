@@ -43,49 +43,26 @@ pub struct Entry {
 
 impl Entry {
     fn new(id: i32, feature: Feature, area: Area) -> Self {
-        Self {
-            id,
-            feature,
-            area,
-            town_names: Vec::new(),
-            qualifier: None,
-        }
+        Self { id, feature, area, town_names: Vec::new(), qualifier: None }
     }
 
     /// Returns the two most specific of town, state and country.
     fn list_region_names(&self) -> impl Iterator<Item = &str> {
         let town_name = self.town_names.first().map_or("", String::as_str);
-        let names = [
-            town_name,
-            &self.area.state_name,
-            self.area.get_country_name(),
-        ];
-        names
-            .into_iter()
-            .filter(|name| !name.is_empty())
-            .dedup()
-            .take(2)
+        let names = [town_name, &self.area.state_name, self.area.get_country_name()];
+        names.into_iter().filter(|name| !name.is_empty()).dedup().take(2)
     }
 
     fn format_region(&self) -> String {
-        self.qualifier
-            .as_deref()
-            .into_iter()
-            .chain(self.list_region_names())
-            .join(", ")
+        self.qualifier.as_deref().into_iter().chain(self.list_region_names()).join(", ")
     }
 }
 
 pub fn build_geonames_batch(towns: Vec<(Feature, Area)>) -> Batch {
-    let entries = (1..)
-        .zip(towns)
-        .map(|(id, (feature, area))| Entry::new(id, feature, area));
+    let entries = (1..).zip(towns).map(|(id, (feature, area))| Entry::new(id, feature, area));
     let mut entries = merge_duplicates(entries.collect());
     qualify_namesakes(&mut entries, &[]);
-    Batch {
-        entries,
-        synonyms: Vec::new(),
-    }
+    Batch { entries, synonyms: Vec::new() }
 }
 
 pub fn build_osm_batch(features: Vec<Feature>, geonames_towns: &[Entry]) -> Batch {

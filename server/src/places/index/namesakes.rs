@@ -31,19 +31,11 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
         .collect();
     labels.par_sort_unstable();
     let mut qualifiers = Vec::new();
-    for group in labels
-        .chunk_by(|a, b| a.0 == b.0)
-        .filter(|group| group.len() > 1)
-    {
+    for group in labels.chunk_by(|a, b| a.0 == b.0).filter(|group| group.len() > 1) {
         let indexes = group.iter().map(|(_, index)| *index).collect_vec();
-        let namesakes = indexes
-            .iter()
-            .map(|&index| all_entries[index])
-            .collect_vec();
-        let mut used: HashSet<_> = namesakes
-            .iter()
-            .filter_map(|entry| entry.qualifier.clone())
-            .collect();
+        let namesakes = indexes.iter().map(|&index| all_entries[index]).collect_vec();
+        let mut used: HashSet<_> =
+            namesakes.iter().filter_map(|entry| entry.qualifier.clone()).collect();
         // A stored town cannot be changed here, so it may already have the plain label.
         let is_plain_free = indexes.iter().all(|&index| index < entries.len());
         for index in indexes.into_iter().filter(|&index| index < entries.len()) {
@@ -51,10 +43,7 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
                 continue;
             }
             let mut candidates = list_qualifiers(&entries[index], &towns, &streets);
-            qualifiers.push((
-                index,
-                candidates.find(|qualifier| used.insert(qualifier.clone())),
-            ));
+            qualifiers.push((index, candidates.find(|qualifier| used.insert(qualifier.clone()))));
         }
     }
     for (index, qualifier) in qualifiers {
@@ -64,17 +53,11 @@ pub fn qualify_namesakes(entries: &mut [Entry], stored_towns: &[Entry]) {
 
 fn is_dominant(entry: &Entry, namesakes: &[&Entry]) -> bool {
     let max_weight = entry.feature.get_weight() - DOMINANT_WEIGHT_MARGIN;
-    namesakes
-        .iter()
-        .all(|other| other.id == entry.id || other.feature.get_weight() <= max_weight)
+    namesakes.iter().all(|other| other.id == entry.id || other.feature.get_weight() <= max_weight)
 }
 
 fn format_label(entry: &Entry) -> String {
-    format!(
-        "{}, {}",
-        normalize_name(&entry.feature.name),
-        entry.list_region_names().join(", ")
-    )
+    format!("{}, {}", normalize_name(&entry.feature.name), entry.list_region_names().join(", "))
 }
 
 /// Lists qualifiers, best first: streets (for a stop), larger towns, any towns, and then numbers.
@@ -88,19 +71,12 @@ fn list_qualifiers<'a>(
     let nearby_streets = streets
         .list_nearest(feature.coordinates, MAX_STREET_DISTANCE_METERS)
         .take_while(|_| feature.is_stop());
-    let list_towns = || {
-        towns
-            .list_nearest(feature.coordinates, MAX_TOWN_DISTANCE_METERS)
-            .take(MAX_CANDIDATES)
-    };
+    let list_towns =
+        || towns.list_nearest(feature.coordinates, MAX_TOWN_DISTANCE_METERS).take(MAX_CANDIDATES);
     let larger_towns = list_towns().filter(|town| town.feature.population > feature.population);
 
     (nearby_streets.map(|street| &street.feature.name))
-        .chain(
-            larger_towns
-                .chain(list_towns())
-                .map(|town| &town.feature.name),
-        )
+        .chain(larger_towns.chain(list_towns()).map(|town| &town.feature.name))
         .filter(|&name| *name != feature.name && Some(name) != entry.town_names.first())
         .map(|name| format!("Near {name}"))
         .chain((1..).map(|number| format!("No. {number}")))

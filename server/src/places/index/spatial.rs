@@ -11,9 +11,7 @@ impl<'a> EntryIndex<'a> {
     pub fn new(entries: impl IntoIterator<Item = &'a Entry>) -> Self {
         let to_point =
             |entry: &'a Entry| GeomWithData::new(entry.feature.coordinates.to_cartesian(), entry);
-        Self(RTree::bulk_load(
-            entries.into_iter().map(to_point).collect(),
-        ))
+        Self(RTree::bulk_load(entries.into_iter().map(to_point).collect()))
     }
 
     /// Returns the entries within `radius_meters` of `origin`, nearest first.
@@ -57,8 +55,5 @@ impl<T: Copy> CircleIndex<T> {
 
 fn enclose_circle(center: Coordinates, radius_meters: f64) -> AABB<[f32; 3]> {
     let (center, radius) = (center.to_cartesian(), radius_meters as f32);
-    AABB::from_corners(
-        center.map(|axis| axis - radius),
-        center.map(|axis| axis + radius),
-    )
+    AABB::from_corners(center.map(|axis| axis - radius), center.map(|axis| axis + radius))
 }

@@ -70,9 +70,7 @@ async fn save_keys(
     batch: &Batch,
 ) -> anyhow::Result<()> {
     let entries = batch.entries.par_iter().chain(&batch.synonyms);
-    let owners: Vec<_> = entries
-        .map(|entry| (entry, format_contexts(entry)))
-        .collect();
+    let owners: Vec<_> = entries.map(|entry| (entry, format_contexts(entry))).collect();
     let mut keys: Vec<_> = owners
         .par_iter()
         .flat_map_iter(|owner| list_keys(&owner.0.feature).into_iter().zip(repeat(owner)))
@@ -117,10 +115,7 @@ pub async fn load_geonames_towns(
     connection: &mut PgConnection,
     features: &[Feature],
 ) -> sqlx::Result<Vec<Entry>> {
-    let cells = features
-        .iter()
-        .map(|feature| get_cell(feature.coordinates))
-        .unique();
+    let cells = features.iter().map(|feature| get_cell(feature.coordinates)).unique();
     sqlx::query_as(
         r"SELECT id, name, string_to_array(alternate_names, E'\t') AS alternate_names, kind,
                  lat, lon, population, is_district, country_code, state_code, state_name,
@@ -130,12 +125,7 @@ pub async fn load_geonames_towns(
             AND cell IN (SELECT unnest($1))
           ORDER BY id",
     )
-    .bind(
-        cells
-            .flat_map(list_surrounding_cells)
-            .unique()
-            .collect_vec(),
-    )
+    .bind(cells.flat_map(list_surrounding_cells).unique().collect_vec())
     .fetch_all(connection)
     .await
 }

@@ -5,13 +5,14 @@ use itertools::Itertools;
 use super::Entry;
 use super::spatial::{CircleIndex, EntryIndex};
 use crate::geometry::Coordinates;
-use crate::places::normalize::normalize_name;
+use crate::places::normalize::{is_abbreviation, normalize_name};
 use crate::places::{Area, Feature, find_time_zone};
 
 /// A town further away says nothing about where a feature is.
 const MAX_TOWN_DISTANCE_METERS: f64 = 150_000.0;
 /// How far apart the two sources may put the centre of one town.
 const SAME_TOWN_METERS: f64 = 8_000.0;
+const SIMILAR_NAME_METERS: f64 = 2_000.0;
 const MAX_AREA_CANDIDATES: usize = 20;
 
 /// Returns the GeoNames town that `feature` duplicates: either one's name is a name of the other.
@@ -19,22 +20,33 @@ pub fn find_same_town<'a>(towns: &EntryIndex<'a>, feature: &Feature) -> Option<&
     if !feature.is_settlement() {
         return None;
     }
-    let has_alternate = |feature: &Feature, key: &str| {
-        feature
-            .alternate_names
-            .iter()
-            .any(|name| normalize_name(name) == key)
-    };
     let key = normalize_name(&feature.name);
-    let list_candidates = || towns.list_nearest(feature.coordinates, SAME_TOWN_METERS);
-    list_candidates()
-        .find(|town| normalize_name(&town.feature.name) == key)
-        .or_else(|| {
-            list_candidates().find(|town| {
-                has_alternate(&town.feature, &key)
-                    || has_alternate(feature, &normalize_name(&town.feature.name))
-            })
+    let candidates = towns
+        .list_nearest(feature.coordinates, SAME_TOWN_METERS)
+        .map(|town| (town, normalize_name(&town.feature.name)));
+    candidates
+        .filter(|(town, town_key)| {
+            let distance = town.feature.coordinates.measure_distance(feature.coordinates);
+            *town_key == key
+                || has_alternate_name(&town.feature, &key)
+                || has_alternate_name(feature, town_key)
+                || (distance <= SIMILAR_NAME_METERS
+                    && strip_article(&key) == strip_article(town_key))
         })
+        .find_or_first(|(_, town_key)| *town_key == key)
+        .map(|(town, _)| town)
+}
+
+fn has_alternate_name(feature: &Feature, key: &str) -> bool {
+    feature.alternate_names.iter().any(|name| normalize_name(name) == key)
+}
+
+/// Removes a first word of one or two letters, as in Il-Munxar or El Tarter.
+fn strip_article(key: &str) -> &str {
+    match key.split_once(' ') {
+        Some((article, rest)) if article.len() <= 2 && !is_abbreviation(article) => rest,
+        _ => key,
+    }
 }
 
 /// Returns the area of the nearest town, preferring one in the same time zone: time zones end at
@@ -57,16 +69,10 @@ pub struct TownIndex<'a> {
 
 impl<'a> TownIndex<'a> {
     pub fn new(settlements: impl Iterator<Item = &'a Entry>) -> Self {
-        let towns = settlements
-            .filter(|entry| !entry.feature.is_district)
-            .collect_vec();
-        let extents = towns
-            .iter()
-            .map(|&town| (town.feature.coordinates, estimate_radius(town), town));
-        Self {
-            extents: CircleIndex::new(extents),
-            centers: EntryIndex::new(towns),
-        }
+        let towns = settlements.filter(|entry| !entry.feature.is_district).collect_vec();
+        let extents =
+            towns.iter().map(|&town| (town.feature.coordinates, estimate_radius(town), town));
+        Self { extents: CircleIndex::new(extents), centers: EntryIndex::new(towns) }
     }
 
     /// Assigns `entry` to the town whose radius it is deepest inside, otherwise to the nearest.
@@ -82,14 +88,9 @@ impl<'a> TownIndex<'a> {
             .list_candidates(position, 0.0)
             .filter(|town| is_same_country(town) && get_relative_distance(town) <= 1.0)
             .sorted_by(|a, b| get_relative_distance(a).total_cmp(&get_relative_distance(b)));
-        let nearest = self
-            .centers
-            .list_nearest(position, MAX_TOWN_DISTANCE_METERS)
-            .find(is_same_country);
-        let towns = enclosing
-            .chain(nearest)
-            .unique_by(|town| town.id)
-            .collect_vec();
+        let nearest =
+            self.centers.list_nearest(position, MAX_TOWN_DISTANCE_METERS).find(is_same_country);
+        let towns = enclosing.chain(nearest).unique_by(|town| town.id).collect_vec();
 
         entry.town_names = towns.iter().map(|town| town.feature.name.clone()).collect();
         if let Some(town) = towns.first() {

@@ -17,20 +17,12 @@ static POSITION: LazyLock<Regex> = LazyLock::new(|| {
 /// Parses `47.141, 9.521`, `39.64° N, 106.37° W` or `47°08'27.6"N 9°31'15.6"E`.
 pub fn parse_coordinates(text: &str) -> Option<Coordinates> {
     let captures = POSITION.captures(text.trim())?;
-    Coordinates {
-        lat: parse_angle(&captures, 1)?,
-        lon: parse_angle(&captures, 6)?,
-    }
-    .validate()
-    .ok()
+    Coordinates { lat: parse_angle(&captures, 1)?, lon: parse_angle(&captures, 6)? }.validate().ok()
 }
 
 fn parse_angle(captures: &Captures, first_group: usize) -> Option<f64> {
-    let [sign, degrees, minutes, seconds, hemisphere] = std::array::from_fn(|index| {
-        captures
-            .get(first_group + index)
-            .map(|group| group.as_str())
-    });
+    let [sign, degrees, minutes, seconds, hemisphere] =
+        std::array::from_fn(|index| captures.get(first_group + index).map(|group| group.as_str()));
     let parse_part = |part: Option<&str>| part.unwrap_or("0").parse::<f64>().ok();
     let angle = parse_part(degrees)? + parse_part(minutes)? / 60.0 + parse_part(seconds)? / 3600.0;
     let is_negative =
@@ -44,10 +36,7 @@ mod tests {
 
     #[test]
     fn a_position_is_read_in_each_common_form() {
-        let expected = Some(Coordinates {
-            lat: 39.5,
-            lon: -106.25,
-        });
+        let expected = Some(Coordinates { lat: 39.5, lon: -106.25 });
         for text in [
             "39.5,-106.25",
             " (39.5, −106.25) ",

@@ -52,20 +52,9 @@ pub async fn find_prefixes(
              ) AS nearby
          ) AS found",
     )
-    .bind(
-        ranges
-            .iter()
-            .map(|range| range.start.as_str())
-            .collect_vec(),
-    )
+    .bind(ranges.iter().map(|range| range.start.as_str()).collect_vec())
     .bind(ranges.iter().map(|range| range.end.as_str()).collect_vec())
-    .bind(
-        origin
-            .map(get_cell)
-            .into_iter()
-            .flat_map(list_surrounding_cells)
-            .collect_vec(),
-    )
+    .bind(origin.map(get_cell).into_iter().flat_map(list_surrounding_cells).collect_vec())
     .fetch_all(connection)
     .await
 }
@@ -90,24 +79,9 @@ pub async fn find_in_context(
              LIMIT 200
          ) AS found",
     )
-    .bind(
-        splits
-            .iter()
-            .map(|split| split.keys.start.as_str())
-            .collect_vec(),
-    )
-    .bind(
-        splits
-            .iter()
-            .map(|split| split.keys.end.as_str())
-            .collect_vec(),
-    )
-    .bind(
-        splits
-            .iter()
-            .map(|split| split.context.as_str())
-            .collect_vec(),
-    )
+    .bind(splits.iter().map(|split| split.keys.start.as_str()).collect_vec())
+    .bind(splits.iter().map(|split| split.keys.end.as_str()).collect_vec())
+    .bind(splits.iter().map(|split| split.context.as_str()).collect_vec())
     .fetch_all(connection)
     .await
 }
@@ -118,10 +92,8 @@ pub async fn find_corrections(
     correction: &Correction,
     is_prefix: bool,
 ) -> sqlx::Result<Vec<KeyMatch>> {
-    let literal_prefixes = correction
-        .patterns
-        .iter()
-        .filter_map(|pattern| pattern.split('_').next());
+    let literal_prefixes =
+        correction.patterns.iter().filter_map(|pattern| pattern.split('_').next());
     sqlx::query_as(
         "SELECT place_id, weight, lat, lon, substr(key, length(pattern) + 1) AS untyped_suffix,
                 $3 AS typed_context, context

@@ -7,6 +7,8 @@ mod query;
 mod ranking;
 mod spelling;
 
+use std::iter::once;
+
 use sqlx::{PgConnection, PgPool};
 
 use super::{Place, PlaceKind, find_time_zone};
@@ -49,11 +51,10 @@ async fn search_names(
     let mut ranking = Ranking::new(origin);
     // What follows a comma may be something that the data lacks, such as a county.
     let before_comma = text.split_once(',').map(|(name, _)| name);
-    for query in [Some(text), before_comma].map(|text| Query::parse(text?)) {
-        if let Some(query) = query
-            && ranking.count_places() == 0
-        {
-            rank_places(connection, &query, &mut ranking).await?;
+    for query in once(text).chain(before_comma).filter_map(Query::parse) {
+        rank_places(connection, &query, &mut ranking).await?;
+        if ranking.count_places() > 0 {
+            break;
         }
     }
     lookup::load_places(connection, &ranking.list_best_ids(MAX_RESULTS)).await
@@ -104,27 +105,14 @@ async fn describe_position(
     position: Coordinates,
 ) -> sqlx::Result<Place> {
     let Coordinates { lat, lon } = position;
-    let get_distance = |town: &Place| {
-        position.measure_distance(Coordinates {
-            lat: town.lat,
-            lon: town.lon,
-        })
-    };
+    let get_distance =
+        |town: &Place| position.measure_distance(Coordinates { lat: town.lat, lon: town.lon });
     let towns = lookup::load_towns_around(connection, position).await?;
-    let (name, region) = match towns
-        .into_iter()
-        .min_by(|a, b| get_distance(a).total_cmp(&get_distance(b)))
-    {
-        Some(town) => (town.name, town.region),
-        None => (format!("{lat:.4}, {lon:.4}"), String::new()),
-    };
+    let (name, region) =
+        match towns.into_iter().min_by(|a, b| get_distance(a).total_cmp(&get_distance(b))) {
+            Some(town) => (town.name, town.region),
+            None => (format!("{lat:.4}, {lon:.4}"), String::new()),
+        };
     let time_zone = find_time_zone(position).to_owned();
-    Ok(Place {
-        name,
-        lat,
-        lon,
-        region,
-        kind: PlaceKind::Coordinates,
-        time_zone,
-    })
+    Ok(Place { name, lat, lon, region, kind: PlaceKind::Coordinates, time_zone })
 }

@@ -24,24 +24,15 @@ pub struct KeyRange {
 
 impl KeyRange {
     fn from_exact_key(start: String) -> Self {
-        Self {
-            end: format!("{start} "),
-            start,
-        }
+        Self { end: format!("{start} "), start }
     }
 
     fn from_leading_words(start: String) -> Self {
-        Self {
-            end: format!("{start}!"),
-            start,
-        }
+        Self { end: format!("{start}!"), start }
     }
 
     fn from_prefix(start: String) -> Self {
-        Self {
-            end: format!("{start}~"),
-            start,
-        }
+        Self { end: format!("{start}~"), start }
     }
 }
 
@@ -83,12 +74,7 @@ impl Query {
     /// Lists the query as typed, without a leading house number, and without any number.
     pub fn list_variants(&self) -> Vec<Self> {
         let without_house_number = self.words[usize::from(is_number(&self.words[0]))..].to_vec();
-        let without_numbers = self
-            .words
-            .iter()
-            .filter(|word| !is_number(word))
-            .cloned()
-            .collect();
+        let without_numbers = self.words.iter().filter(|word| !is_number(word)).cloned().collect();
         let variants = [self.words.clone(), without_house_number, without_numbers].into_iter();
         variants.dedup().filter_map(Self::from_words).collect()
     }
@@ -114,10 +100,7 @@ impl Query {
     /// Interprets the query as a whole name and then where it is: `portland maine`.
     pub fn list_splits(&self) -> Vec<Split> {
         self.list_halves()
-            .map(|(name, context)| Split {
-                keys: KeyRange::from_exact_key(name),
-                context,
-            })
+            .map(|(name, context)| Split { keys: KeyRange::from_exact_key(name), context })
             .collect()
     }
 
@@ -133,27 +116,20 @@ impl Query {
         self.list_halves()
             .flat_map(|(left, right)| [(left.clone(), right.clone()), (right, left)])
             .filter(|(name, _)| name.len() >= MIN_GUESS_LENGTH)
-            .map(|(name, context)| Split {
-                keys: KeyRange::from_leading_words(name),
-                context,
-            })
+            .map(|(name, context)| Split { keys: KeyRange::from_leading_words(name), context })
             .collect()
     }
 
     /// Interprets the query as a misspelled name, followed by ever more words of context.
     pub fn list_corrections(&self) -> impl Iterator<Item = Correction> {
-        let word_counts = (1..=self.words.len())
-            .rev()
-            .take(MAX_CORRECTION_CONTEXT_WORDS + 1);
+        let word_counts = (1..=self.words.len()).rev().take(MAX_CORRECTION_CONTEXT_WORDS + 1);
         word_counts.filter_map(|word_count| {
             let (name, context) = self.words.split_at(word_count);
             let name = name.join(" ");
-            (MIN_GUESS_LENGTH..=MAX_CORRECTION_LENGTH)
-                .contains(&name.len())
-                .then(|| Correction {
-                    patterns: list_edit_patterns(&name),
-                    context: join_words(context),
-                })
+            (MIN_GUESS_LENGTH..=MAX_CORRECTION_LENGTH).contains(&name.len()).then(|| Correction {
+                patterns: list_edit_patterns(&name),
+                context: join_words(context),
+            })
         })
     }
 
@@ -167,9 +143,7 @@ impl Query {
 
 /// Accepts a house number or a postcode (`12b`, `43215`, `c1a`), but not an ordinal (`12th`).
 fn is_number(word: &str) -> bool {
-    let is_ordinal = ["st", "nd", "rd", "th"]
-        .iter()
-        .any(|suffix| word.ends_with(suffix));
+    let is_ordinal = ["st", "nd", "rd", "th"].iter().any(|suffix| word.ends_with(suffix));
     !is_ordinal && word.contains(|character: char| character.is_ascii_digit())
 }
 

@@ -25,10 +25,7 @@ pub struct Ranking {
 
 impl Ranking {
     pub fn new(origin: Option<Coordinates>) -> Self {
-        Self {
-            origin,
-            scores_by_id: HashMap::new(),
-        }
+        Self { origin, scores_by_id: HashMap::new() }
     }
 
     pub fn count_places(&self) -> usize {
@@ -66,9 +63,7 @@ impl Ranking {
     }
 
     fn score_match(&self, found: &KeyMatch) -> f64 {
-        let proximity = self
-            .origin
-            .map_or(0.0, |origin| score_proximity(origin, found));
+        let proximity = self.origin.map_or(0.0, |origin| score_proximity(origin, found));
         f64::from(found.weight) + score_name(found) + score_context(found) + proximity
     }
 }
@@ -86,28 +81,17 @@ fn score_context(found: &KeyMatch) -> f64 {
     let get_penalty = |word: &str| {
         if found.context.split(' ').contains(&word) {
             CONTEXT_PENALTY
-        } else if found
-            .context
-            .split(' ')
-            .any(|other| other.starts_with(word))
-        {
+        } else if found.context.split(' ').any(|other| other.starts_with(word)) {
             PARTIAL_CONTEXT_PENALTY
         } else {
             NEARBY_CONTEXT_PENALTY
         }
     };
-    -found
-        .typed_context
-        .split_whitespace()
-        .map(get_penalty)
-        .fold(0.0, f64::max)
+    -found.typed_context.split_whitespace().map(get_penalty).fold(0.0, f64::max)
 }
 
 fn score_proximity(origin: Coordinates, found: &KeyMatch) -> f64 {
-    let position = Coordinates {
-        lat: found.lat.into(),
-        lon: found.lon.into(),
-    };
+    let position = Coordinates { lat: found.lat.into(), lon: found.lon.into() };
     let kilometers = origin.measure_distance(position) / 1000.0;
     (MAX_PROXIMITY_BONUS - 1.5 * (1.0 + kilometers / 2.0).log10()).max(0.0)
 }

@@ -15,23 +15,11 @@ pub fn list_edit_patterns(name: &str) -> Vec<String> {
     let mut edits = vec![name.split(' ').map(correct_common_word).join(" ")];
     for index in 0..=name.len() {
         let (head, tail) = name.split_at(index);
-        let symbols = if index < MIN_WILDCARD_INDEX {
-            LETTERS
-        } else {
-            WILDCARD_AND_SPACE
-        };
-        edits.extend(
-            symbols
-                .chars()
-                .map(|symbol| format!("{head}{symbol}{tail}")),
-        );
+        let symbols = if index < MIN_WILDCARD_INDEX { LETTERS } else { WILDCARD_AND_SPACE };
+        edits.extend(symbols.chars().map(|symbol| format!("{head}{symbol}{tail}")));
         if let Some(rest) = tail.get(1..) {
             edits.push(format!("{head}{rest}"));
-            edits.extend(
-                symbols
-                    .chars()
-                    .map(|symbol| format!("{head}{symbol}{rest}")),
-            );
+            edits.extend(symbols.chars().map(|symbol| format!("{head}{symbol}{rest}")));
         }
         if let Some(rest) = tail.get(2..) {
             edits.push(format!("{head}{}{}{rest}", &tail[1..2], &tail[..1]));

@@ -41,9 +41,7 @@ pub enum Control {
 impl Control {
     pub fn from_tags(tags: &Tags) -> Option<Self> {
         let Some(barrier) = tags.get("barrier") else {
-            return tags
-                .has_value("highway", &["traffic_signals"])
-                .then_some(Self::Signal);
+            return tags.has_value("highway", &["traffic_signals"]).then_some(Self::Signal);
         };
         let is_passable =
             PASSABLE_BARRIERS.contains(&barrier) || tags.has_value("bollard", &["rising"]);
@@ -79,9 +77,7 @@ fn is_passenger_ferry(tags: &Tags) -> bool {
 
 /// Of several values separated by semicolons, the most permissive applies.
 fn get_tagged_access(tags: &Tags) -> Option<Access> {
-    ACCESS_KEYS
-        .iter()
-        .find_map(|key| tags.get(key)?.split(';').filter_map(parse_access).min())
+    ACCESS_KEYS.iter().find_map(|key| tags.get(key)?.split(';').filter_map(parse_access).min())
 }
 
 fn parse_access(value: &str) -> Option<Access> {
@@ -100,12 +96,7 @@ fn parse_access(value: &str) -> Option<Access> {
 pub(super) fn is_direction_open(tags: &Tags, direction: Direction) -> bool {
     let is_implied_oneway = tags.has_value("highway", &["motorway"])
         || tags.has_value("junction", &["roundabout", "circular"]);
-    match tags.get_first(&[
-        "oneway:motorcar",
-        "oneway:motor_vehicle",
-        "oneway:vehicle",
-        "oneway",
-    ]) {
+    match tags.get_first(&["oneway:motorcar", "oneway:motor_vehicle", "oneway:vehicle", "oneway"]) {
         Some("yes" | "true" | "1") => direction == Direction::Forward,
         Some("-1" | "reverse") => direction == Direction::Backward,
         Some("no" | "false" | "0" | "alternating") => true,

@@ -61,11 +61,7 @@ impl Intersection {
 
 /// Returns meters.
 pub fn measure_length(nodes: &[RoadNode]) -> f64 {
-    nodes
-        .iter()
-        .tuple_windows()
-        .map(|(a, b)| a.coordinates.measure_distance(b.coordinates))
-        .sum()
+    nodes.iter().tuple_windows().map(|(a, b)| a.coordinates.measure_distance(b.coordinates)).sum()
 }
 
 /// Returns the cost of the edge through `nodes`, or `None` if `direction` is closed.
@@ -93,10 +89,7 @@ pub fn compute_cost(
         }
         _ => {
             let bend_seconds = count_right_angles(nodes) * BEND_SECONDS * speed_kmh / 100.0;
-            (
-                length_meters / (speed_kmh / 3.6),
-                bend_seconds + sum_over_nodes(get_delay),
-            )
+            (length_meters / (speed_kmh / 3.6), bend_seconds + sum_over_nodes(get_delay))
         }
     };
     let weight_seconds = (cruise_seconds + DELAY_WEIGHT * delay_seconds) * get_weight_factor(road)
@@ -114,9 +107,8 @@ fn count_right_angles(nodes: &[RoadNode]) -> f64 {
         .iter()
         .tuple_windows()
         .map(|(start, end)| LocalPlane::new(start.coordinates).project(end.coordinates));
-    let angles = segments
-        .tuple_windows()
-        .map(|(a, b)| a.wedge_product(b).atan2(a.dot_product(b)).abs());
+    let angles =
+        segments.tuple_windows().map(|(a, b)| a.wedge_product(b).atan2(a.dot_product(b)).abs());
     angles.sum::<f64>() / FRAC_PI_2
 }
 

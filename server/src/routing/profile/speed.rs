@@ -9,14 +9,9 @@ const LINK_SPEED_FACTOR: f32 = 0.6;
 
 /// Returns km/h.
 pub(super) fn estimate_speed(tags: &Tags, class: RoadClass, direction: Direction) -> f32 {
-    let speed = get_limit(tags, direction).map_or_else(
-        || get_default_speed(tags, class),
-        |kmh| kmh * SHARE_OF_LIMIT,
-    );
-    [get_surface_cap(tags), get_smoothness_cap(tags)]
-        .into_iter()
-        .flatten()
-        .fold(speed, f32::min)
+    let speed = get_limit(tags, direction)
+        .map_or_else(|| get_default_speed(tags, class), |kmh| kmh * SHARE_OF_LIMIT);
+    [get_surface_cap(tags), get_smoothness_cap(tags)].into_iter().flatten().fold(speed, f32::min)
 }
 
 pub(super) fn get_limit(tags: &Tags, direction: Direction) -> Option<f32> {
@@ -24,14 +19,9 @@ pub(super) fn get_limit(tags: &Tags, direction: Direction) -> Option<f32> {
         Direction::Forward => "maxspeed:forward",
         Direction::Backward => "maxspeed:backward",
     };
-    [
-        directional_key,
-        "maxspeed",
-        "maxspeed:type",
-        "source:maxspeed",
-    ]
-    .into_iter()
-    .find_map(|key| parse_limit(tags.get(key)?))
+    [directional_key, "maxspeed", "maxspeed:type", "source:maxspeed"]
+        .into_iter()
+        .find_map(|key| parse_limit(tags.get(key)?))
 }
 
 fn get_default_speed(tags: &Tags, class: RoadClass) -> f32 {
@@ -47,14 +37,8 @@ fn get_default_speed(tags: &Tags, class: RoadClass) -> f32 {
         RoadClass::Service | RoadClass::Track => 18.0,
         RoadClass::LivingStreet => 10.0,
     };
-    let is_link = tags
-        .get("highway")
-        .is_some_and(|highway| highway.ends_with("_link"));
-    if is_link {
-        speed * LINK_SPEED_FACTOR
-    } else {
-        speed
-    }
+    let is_link = tags.get("highway").is_some_and(|highway| highway.ends_with("_link"));
+    if is_link { speed * LINK_SPEED_FACTOR } else { speed }
 }
 
 /// Parses `80`, `55 mph`, `none` or a zone such as `DE:urban` to km/h. Rural and motorway zones
@@ -67,12 +51,9 @@ fn parse_limit(value: &str) -> Option<f32> {
         "walk" | "living_street" => 10.0,
         _ => match value.strip_suffix("mph") {
             Some(mph) => mph.trim().parse::<f32>().ok()? * KMH_PER_MPH,
-            None => value
-                .trim_start_matches("zone")
-                .trim_end_matches("km/h")
-                .trim()
-                .parse()
-                .ok()?,
+            None => {
+                value.trim_start_matches("zone").trim_end_matches("km/h").trim().parse().ok()?
+            }
         },
     };
     (3.0..=160.0).contains(&kmh).then_some(kmh)

@@ -8,10 +8,7 @@ fn parse_road(tags: &str) -> Option<Road> {
 
 /// Returns whole km/h in both directions; 0 against a one-way.
 fn get_speeds(tags: &str) -> [f32; 2] {
-    parse_road(tags)
-        .unwrap()
-        .speeds_kmh
-        .map(|speed| speed.unwrap_or(0.0).round())
+    parse_road(tags).unwrap().speeds_kmh.map(|speed| speed.unwrap_or(0.0).round())
 }
 
 /// Returns the whole seconds for 1,112 m east on a primary road, and then on to `end`.
@@ -26,10 +23,7 @@ fn get_duration(control: Option<Control>, end: (f64, f64)) -> f32 {
             }
         });
     let road = parse_road("highway=primary").unwrap();
-    compute_cost(&road, &nodes, Direction::Forward, 2224.0)
-        .unwrap()
-        .duration_seconds
-        .round()
+    compute_cost(&road, &nodes, Direction::Forward, 2224.0).unwrap().duration_seconds.round()
 }
 
 #[test]
@@ -40,18 +34,12 @@ fn a_limit_replaces_the_speed_of_the_class() {
 
 #[test]
 fn a_limit_can_be_in_miles_per_hour() {
-    assert_eq!(
-        get_speeds("highway=primary,maxspeed=65 mph"),
-        [101.0, 101.0]
-    );
+    assert_eq!(get_speeds("highway=primary,maxspeed=65 mph"), [101.0, 101.0]);
 }
 
 #[test]
 fn a_limit_can_apply_to_one_direction() {
-    assert_eq!(
-        get_speeds("highway=primary,maxspeed:backward=30"),
-        [85.0, 29.0]
-    );
+    assert_eq!(get_speeds("highway=primary,maxspeed:backward=30"), [85.0, 29.0]);
 }
 
 #[test]
@@ -64,10 +52,7 @@ fn an_unusable_limit_is_ignored() {
 
 #[test]
 fn gravel_caps_the_speed() {
-    assert_eq!(
-        get_speeds("highway=primary,maxspeed=80,surface=gravel"),
-        [60.0, 60.0]
-    );
+    assert_eq!(get_speeds("highway=primary,maxspeed=80,surface=gravel"), [60.0, 60.0]);
 }
 
 #[test]

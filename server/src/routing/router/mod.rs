@@ -35,11 +35,7 @@ impl Router {
     pub fn new(graph: RoadGraph) -> Self {
         let index = EdgeIndex::new(&graph);
         let calculator = Mutex::new(fast_paths::create_calculator(&graph.hierarchy));
-        Self {
-            graph,
-            index,
-            calculator,
-        }
+        Self { graph, index, calculator }
     }
 
     pub fn get_graph(&self) -> &RoadGraph {
@@ -47,34 +43,23 @@ impl Router {
     }
 
     pub fn find_route(&self, from: Coordinates, to: Coordinates) -> Result<Route, RouteError> {
-        let start = self
-            .snap_to_road(from)
-            .ok_or(RouteError::NoRoadNearby { field: "from" })?;
-        let end = self
-            .snap_to_road(to)
-            .ok_or(RouteError::NoRoadNearby { field: "to" })?;
+        let start = self.snap_to_road(from).ok_or(RouteError::NoRoadNearby { field: "from" })?;
+        let end = self.snap_to_road(to).ok_or(RouteError::NoRoadNearby { field: "to" })?;
         let connect = |start: Snap, end: Snap| {
             Some(describe_route(&self.graph, &self.find_legs(&start, &end)?))
         };
         connect(start, end)
-            .or_else(|| {
-                connect(
-                    self.leave_fragment(from, start)?,
-                    self.leave_fragment(to, end)?,
-                )
-            })
+            .or_else(|| connect(self.leave_fragment(from, start)?, self.leave_fragment(to, end)?))
             .ok_or(RouteError::NoRoute)
     }
 
     fn snap_to_road(&self, stop: Coordinates) -> Option<Snap<'_>> {
-        self.index
-            .snap_stop(&self.graph, stop, MAX_SNAP_METERS, |_| true)
+        self.index.snap_stop(&self.graph, stop, MAX_SNAP_METERS, |_| true)
     }
 
     fn leave_fragment(&self, stop: Coordinates, nearest: Snap) -> Option<Snap<'_>> {
         let radius = (nearest.distance_meters + MAX_FRAGMENT_EXIT_METERS).min(MAX_SNAP_METERS);
-        self.index
-            .snap_stop(&self.graph, stop, radius, |edge| !edge.is_fragment)
+        self.index.snap_stop(&self.graph, stop, radius, |edge| !edge.is_fragment)
     }
 
     fn find_legs<'a>(&'a self, start: &'a Snap, end: &'a Snap) -> Option<Vec<Leg<'a>>> {
@@ -83,11 +68,7 @@ impl Router {
             return via_junctions;
         }
         (start.edge.list_directions())
-            .map(|directed| Leg {
-                directed,
-                start: Some(start),
-                end: Some(end),
-            })
+            .map(|directed| Leg { directed, start: Some(start), end: Some(end) })
             .filter(|leg| leg.get_share() >= 0.0)
             .map(|leg| vec![leg])
             .chain(via_junctions)
@@ -126,14 +107,8 @@ impl Router {
         let mut legs = Vec::with_capacity(path.get_nodes().len() + 1);
         legs.push(list_first_legs().find(|leg| leg.directed.target as usize == path.get_source())?);
         for (&source, &target) in path.get_nodes().iter().tuple_windows() {
-            let directed = self
-                .graph
-                .find_edge(source as JunctionId, target as JunctionId)?;
-            legs.push(Leg {
-                directed,
-                start: None,
-                end: None,
-            });
+            let directed = self.graph.find_edge(source as JunctionId, target as JunctionId)?;
+            legs.push(Leg { directed, start: None, end: None });
         }
         legs.push(list_last_legs().find(|leg| leg.directed.source as usize == path.get_target())?);
         Some(legs)

@@ -34,19 +34,12 @@ fn generate_router(rng: &mut StdRng) -> Router {
         for neighbor in [id + 1, id + 1, id + GRID_SIZE, id + GRID_SIZE] {
             let road = Road::from_tags(&Tags::parse(ROAD_TAGS.choose(rng).unwrap())).unwrap();
             if rng.random_bool(0.45) {
-                ways.push(Way {
-                    node_ids: vec![id, neighbor],
-                    road,
-                });
+                ways.push(Way { node_ids: vec![id, neighbor], road });
             }
         }
     }
-    let network = RoadNetwork {
-        ways,
-        nodes,
-        controls: Default::default(),
-        passes: Default::default(),
-    };
+    let network =
+        RoadNetwork { ways, nodes, controls: Default::default(), passes: Default::default() };
     Router::new(build_graph(network, DateTime::UNIX_EPOCH).unwrap())
 }
 
@@ -64,31 +57,17 @@ fn run_dijkstra(graph: &RoadGraph, stops: [&Snap; 2]) -> Option<f64> {
         for (stop, id) in stops.into_iter().zip(stop_ids) {
             if std::ptr::eq(stop.edge, directed.edge) {
                 let is_forward = directed.direction == Direction::Forward;
-                points.push((
-                    if is_forward {
-                        stop.fraction
-                    } else {
-                        1.0 - stop.fraction
-                    },
-                    id,
-                ));
+                points.push((if is_forward { stop.fraction } else { 1.0 - stop.fraction }, id));
             }
         }
         points.push((1.0, directed.target));
         points.sort_by(|a, b| a.0.total_cmp(&b.0));
         let weight = f64::from(directed.cost.weight.get());
-        arcs.extend(
-            points
-                .iter()
-                .tuple_windows()
-                .map(|(a, b)| (a.1, b.1, (b.0 - a.0) * weight)),
-        );
+        arcs.extend(points.iter().tuple_windows().map(|(a, b)| (a.1, b.1, (b.0 - a.0) * weight)));
     }
     let [start, end] = stop_ids.map(NodeIndex::from);
     let plain_graph = DiGraph::<(), f64>::from_edges(arcs);
-    dijkstra(&plain_graph, start, None, |arc| *arc.weight())
-        .get(&end)
-        .copied()
+    dijkstra(&plain_graph, start, None, |arc| *arc.weight()).get(&end).copied()
 }
 
 #[test]
@@ -106,10 +85,7 @@ fn the_hierarchy_finds_the_same_weights_as_dijkstra() {
             if let (Some(legs), Some(expected)) = (legs, expected) {
                 let actual = legs.iter().map(Leg::get_weight).sum::<usize>() as f64;
                 // The first and the last leg each round down.
-                assert!(
-                    (actual - expected).abs() <= 2.0,
-                    "seed {seed}: {actual} != {expected}"
-                );
+                assert!((actual - expected).abs() <= 2.0, "seed {seed}: {actual} != {expected}");
                 path_count += 1;
             }
         }

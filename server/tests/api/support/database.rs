@@ -16,9 +16,7 @@ impl ScratchDatabase {
         let server_url = std::env::var("DATABASE_URL").unwrap_or(DEFAULT_DATABASE_URL.into());
         let options = PgConnectOptions::from_str(&server_url).expect("DATABASE_URL is invalid");
         let name = format!("fairmile_scratch_{:x}", rand::random::<u64>());
-        Self {
-            url: options.database(&name).to_url_lossy().into(),
-        }
+        Self { url: options.database(&name).to_url_lossy().into() }
     }
 
     pub async fn open(&self) -> PgPool {

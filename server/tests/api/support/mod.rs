@@ -40,9 +40,7 @@ impl TestResponse {
 }
 
 pub fn get_fixture_path(name: &str) -> PathBuf {
-    Path::new(env!("CARGO_MANIFEST_DIR"))
-        .join("tests/fixtures")
-        .join(name)
+    Path::new(env!("CARGO_MANIFEST_DIR")).join("tests/fixtures").join(name)
 }
 
 impl TestApp {
@@ -61,7 +59,7 @@ impl TestApp {
         configure(&mut config);
         let database = ScratchDatabase::new();
         let pool = database.open().await;
-        let state = AppState::load(pool.clone()).await;
+        let state = AppState::load(&pool.connect_options()).await;
         let peer = MockConnectInfo(SocketAddr::from(([10, 0, 0, 1], 50000)));
         Self {
             router: build_app(state.clone(), &config).layer(peer),
@@ -91,40 +89,25 @@ impl TestApp {
 
     pub async fn import_extracts(&self, names: &[&str]) {
         let get_path = |name| get_fixture_path(&format!("{name}.osm.pbf"));
-        import_osm(&self.pool, &Vec::from_iter(names.iter().map(get_path)))
-            .await
-            .unwrap();
+        import_osm(&self.pool, &Vec::from_iter(names.iter().map(get_path))).await.unwrap();
         self.state.refresh_snapshot().await;
     }
 
     pub async fn import_towns(&self) {
         let [towns, regions] = ["towns.txt", "regions.txt"].map(get_fixture_path);
-        import_geonames(&self.pool, &towns, Some(&regions))
-            .await
-            .unwrap();
+        import_geonames(&self.pool, &towns, Some(&regions)).await.unwrap();
         self.state.refresh_snapshot().await;
     }
 
     pub async fn send_request(&self, request: Request<Body>) -> TestResponse {
-        let (parts, body) = self
-            .router
-            .clone()
-            .oneshot(request)
-            .await
-            .unwrap()
-            .into_parts();
+        let (parts, body) = self.router.clone().oneshot(request).await.unwrap().into_parts();
         let bytes = to_bytes(body, usize::MAX).await.unwrap();
         let body = serde_json::from_slice(&bytes).unwrap();
-        TestResponse {
-            status: parts.status.as_u16(),
-            headers: parts.headers,
-            body,
-        }
+        TestResponse { status: parts.status.as_u16(), headers: parts.headers, body }
     }
 
     pub async fn get(&self, uri: &str) -> TestResponse {
-        self.send_request(Request::get(uri).body(Body::empty()).unwrap())
-            .await
+        self.send_request(Request::get(uri).body(Body::empty()).unwrap()).await
     }
 
     pub async fn post_route(&self, body: impl Into<Body>) -> TestResponse {
@@ -135,8 +118,7 @@ impl TestApp {
     /// Each stop is `(lat, lon)`.
     pub async fn find_route(&self, from: (f64, f64), to: (f64, f64)) -> TestResponse {
         let [from, to] = [from, to].map(|(lat, lon)| json!({ "lat": lat, "lon": lon }));
-        self.post_route(json!({ "from": from, "to": to }).to_string())
-            .await
+        self.post_route(json!({ "from": from, "to": to }).to_string()).await
     }
 
     pub async fn search_places(&self, text: &str) -> Vec<Value> {
@@ -152,10 +134,6 @@ impl TestApp {
             let [name, region] = ["name", "region"].map(|field| place[field].as_str().unwrap());
             format!("{name} ({region})")
         };
-        self.search_places(text)
-            .await
-            .iter()
-            .map(format_label)
-            .collect()
+        self.search_places(text).await.iter().map(format_label).collect()
     }
 }
