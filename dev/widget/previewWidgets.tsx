@@ -126,10 +126,43 @@ function TripRow({ trip }: { trip: WidgetTrip }): JSX.Element {
   );
 }
 
-export function MediumWidget(props: WidgetProps): JSX.Element {
-  const { footer } = props.content;
+function TripCard(props: WidgetProps): JSX.Element {
   return (
-    <View testID="medium-widget" style={[styles.medium, useSurfaceStyle()]}>
+    <TripLinks {...props} tripCount={1} linkStyle={styles.cardLink}>
+      {(trip) => (
+        <>
+          <View style={[styles.spaced, styles.cardHeader]}>
+            <ConditionBadge trip={trip} diameter={40} />
+            <Label variant="title">{trip.temperatures}</Label>
+          </View>
+          <Label variant="title">{trip.name}</Label>
+          <Label variant="detail">{trip.departure}</Label>
+          {trip.hazard ? (
+            <HazardBadge text={trip.hazard} lineCount={2} />
+          ) : (
+            <Label variant="detail">{trip.conditionLabel}</Label>
+          )}
+          <Label variant="note" lineCount={2}>
+            {trip.footnote}
+          </Label>
+        </>
+      )}
+    </TripLinks>
+  );
+}
+
+export function MediumWidget(props: WidgetProps): JSX.Element {
+  const { trips, footer } = props.content;
+  const surfaceStyle = useSurfaceStyle();
+  if (trips.length <= 1) {
+    return (
+      <View testID="medium-widget" style={[styles.card, surfaceStyle]}>
+        <TripCard {...props} />
+      </View>
+    );
+  }
+  return (
+    <View testID="medium-widget" style={[styles.medium, surfaceStyle]}>
       <View style={styles.rows}>
         <TripLinks {...props} linkStyle={styles.row}>
           {(trip) => <TripRow trip={trip} />}
@@ -142,27 +175,8 @@ export function MediumWidget(props: WidgetProps): JSX.Element {
 
 export function SmallWidget(props: WidgetProps): JSX.Element {
   return (
-    <View testID="small-widget" style={[styles.small, useSurfaceStyle()]}>
-      <TripLinks {...props} tripCount={1} linkStyle={styles.smallLink}>
-        {(trip) => (
-          <>
-            <View style={[styles.spaced, styles.smallHeader]}>
-              <ConditionBadge trip={trip} diameter={40} />
-              <Label variant="title">{trip.temperatures}</Label>
-            </View>
-            <Label variant="title">{trip.name}</Label>
-            <Label variant="detail">{trip.departure}</Label>
-            {trip.hazard ? (
-              <HazardBadge text={trip.hazard} lineCount={2} />
-            ) : (
-              <Label variant="detail">{trip.conditionLabel}</Label>
-            )}
-            <Label variant="note" lineCount={2}>
-              {trip.footnote}
-            </Label>
-          </>
-        )}
-      </TripLinks>
+    <View testID="small-widget" style={[styles.card, styles.small, useSurfaceStyle()]}>
+      <TripCard {...props} />
     </View>
   );
 }
@@ -186,7 +200,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 46, paddingVertical: 3 },
   rowText: { flex: 1 },
   rowValue: { maxWidth: '60%' },
-  small: { width: 166, minHeight: 166, padding: 16 },
-  smallLink: { flexGrow: 1, alignItems: 'flex-start', gap: 4 },
-  smallHeader: { alignSelf: 'stretch', paddingBottom: 8 },
+  small: { width: 166 },
+  card: { minHeight: 166, padding: 16 },
+  cardLink: { flexGrow: 1, alignItems: 'flex-start', gap: 4 },
+  cardHeader: { alignSelf: 'stretch', paddingBottom: 8 },
 });

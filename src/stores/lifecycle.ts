@@ -55,7 +55,10 @@ export function createLifecycle(services: Services, stores: StateStores): Lifecy
         ]);
         await trips.getState().loadTrips();
       }
+      // The system can end a background task before slow requests do, so each change is published.
+      const stopPublishing = widgetPublisher.startPublishing();
       await refreshAllTrips();
+      stopPublishing();
       await widgetPublisher.publishTimeline();
     },
 

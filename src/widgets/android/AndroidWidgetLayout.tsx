@@ -164,7 +164,7 @@ export function AndroidWidgetLayout(props: LayoutProps): JSX.Element {
   const { content, palette, width, height } = props;
   const [firstTrip] = content.trips;
   if (content.message) return <Message message={content.message} palette={palette} />;
-  if (firstTrip && width < MIN_LIST_WIDTH) {
+  if (firstTrip && (width < MIN_LIST_WIDTH || content.trips.length === 1)) {
     return <TripCard trip={firstTrip} palette={palette} isTall={height >= TALL_CARD_HEIGHT} />;
   }
   return <TripList {...props} />;

@@ -117,22 +117,28 @@ it.each([
 it.each([
   ['compact', 'Farm|Fri 8:00 AM|No forecast yet'],
   ['square', 'Farm|Fri 8:00 AM|No forecast yet'],
-  ['short', 'Farm|Fri 8:00 AM · No forecast yet'],
-  ['large', 'Farm|Fri 8:00 AM · No forecast yet'],
-] as const)('a %s widget says that a trip has no forecast yet', async (sizeName, expected) => {
-  expect(getText(await renderRecords([farm], SIZES[sizeName]))).toBe(expected);
-});
+  ['short', 'Farm|Fri 8:00 AM|No forecast yet'],
+  ['large', 'Farm|Fri 8:00 AM|No forecast yet'],
+] as const)(
+  'a %s widget says that its only trip has no forecast yet',
+  async (sizeName, expected) => {
+    expect(getText(await renderRecords([farm], SIZES[sizeName]))).toBe(expected);
+  },
+);
 
 it.each([
   ['compact', 'Zoo|Tomorrow 8:00 AM|Rain|24 hours old'],
   ['square', '10°|Zoo|Tomorrow 8:00 AM|Rain|24 hours old'],
   ['short', 'Zoo|10°|Tomorrow 8:00 AM · Rain|Updated 24 hours ago · Open-Meteo.com'],
-  ['large', 'Zoo|Tomorrow 8:00 AM · Rain|10°|Updated 24 hours ago · Open-Meteo.com'],
+  [
+    'large',
+    'Zoo|Tomorrow 8:00 AM · Rain|10°|Farm|Tomorrow 8:00 AM · No forecast yet|Updated 24 hours ago · Open-Meteo.com',
+  ],
 ] as const)(
   'a %s widget shows the entry for the time of its update',
   async (sizeName, expected) => {
     const { clock, publishRecords, runUpdateTask } = createWidget();
-    await publishRecords([zoo]);
+    await publishRecords([zoo, farm]);
 
     clock.setNow(parseDenverTime('2027-01-14 08:00'));
 
@@ -160,7 +166,7 @@ it('draws the sun for a clear day and no sun for a clear night', async () => {
 it('enlarges its text by at most a fifth at a text size of 200%', async () => {
   getFontScale.mockReturnValue(2);
 
-  expect(listProps(await renderRecords([farm]), 'fontSize')).toEqual([18, 15.6]);
+  expect(listProps(await renderRecords([farm]), 'fontSize')).toEqual([18, 15.6, 15.6]);
 });
 
 it.each([
@@ -189,7 +195,7 @@ it('redraws every placed widget when a timeline is published', async () => {
 
   expect(drawWidget.mock.calls.map(([{ light }, name, id]) => [name, id, getText(light)])).toEqual([
     ['TripWidget', 4, 'Farm|Fri 8:00 AM|No forecast yet'],
-    ['TripWidget', 9, 'Farm|Fri 8:00 AM · No forecast yet'],
+    ['TripWidget', 9, 'Farm|Fri 8:00 AM|No forecast yet'],
   ]);
 });
 

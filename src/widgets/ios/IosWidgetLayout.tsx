@@ -141,7 +141,7 @@ export function IosWidgetLayout(
     );
   }
 
-  function renderSmall(trip: WidgetTrip): ReactNode {
+  function renderCard(trip: WidgetTrip): ReactNode {
     return (
       <VStack alignment="leading" spacing={2}>
         <HStack>
@@ -189,16 +189,16 @@ export function IosWidgetLayout(
   }
 
   const surface = isLockScreen ? 'clear' : palette.surface;
-  const isMedium = environment.widgetFamily === 'systemMedium';
+  const showsRows = environment.widgetFamily === 'systemMedium' && content.trips.length > 1;
   const container = [
-    padding(isLockScreen ? { all: 1 } : { horizontal: 14, vertical: isMedium ? 10 : 14 }),
+    padding(isLockScreen ? { all: 1 } : { horizontal: 14, vertical: showsRows ? 10 : 14 }),
     frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' }),
     // iOS 16 ignores containerBackground, and StandBy removes it from behind the palette's text.
     background(hasFills ? surface : 'clear'),
     containerBackground(surface, 'widget'),
   ];
   const trip = content.trips[0];
-  if (isMedium || !trip) return <VStack modifiers={container}>{renderList(content)}</VStack>;
+  if (showsRows || !trip) return <VStack modifiers={container}>{renderList(content)}</VStack>;
 
   const link = [
     widgetURL(trip.url),
@@ -207,7 +207,7 @@ export function IosWidgetLayout(
   ];
   return (
     <VStack modifiers={container.concat(link)}>
-      {isLockScreen ? renderLockScreen(trip) : renderSmall(trip)}
+      {isLockScreen ? renderLockScreen(trip) : renderCard(trip)}
     </VStack>
   );
 }

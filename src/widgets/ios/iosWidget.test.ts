@@ -120,12 +120,12 @@ it.each<[WidgetFamily, string, RecordOptions[], string]>([
   ['accessoryRectangular', 'a pass', [PASS], 'Ski weekend|Fri 8:00 AM|Snow on Vail Pass'],
   ['accessoryRectangular', 'no forecast', [HOME], 'Home|Fri 8:00 AM|No forecast yet'],
   ['accessoryRectangular', 'an old forecast', [OLD_LAKE], 'Lake|Fri 8:00 AM|Fog|9 hours old'],
-  ['systemMedium', 'no forecast', [HOME], 'Home|Fri 8:00 AM · No forecast yet'],
+  ['systemMedium', 'a single trip as a card', [SKI], '10°|Ski|Fri 8:00 AM|Snow'],
   [
     'systemMedium',
-    'an old forecast',
-    [OLD_LAKE],
-    'Lake|Fri 8:00 AM · Fog|10°|Updated 9 hours ago · Open-Meteo.com',
+    'an old forecast and a missing one',
+    [OLD_LAKE, HOME],
+    'Lake|Fri 8:00 AM · Fog|10°|Home|Fri 8:00 AM · No forecast yet|Updated 9 hours ago · Open-Meteo.com',
   ],
   [
     'systemMedium',
@@ -169,7 +169,7 @@ it.each([
   'with Appearance %s on a %s phone has the background %s',
   async (appearance, colorScheme, color) => {
     const tree = await renderTrips(
-      [SKI],
+      [SKI, LAKE],
       { widgetFamily: 'systemMedium', colorScheme },
       appearance,
     );
