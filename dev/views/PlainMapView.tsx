@@ -103,7 +103,6 @@ export function PlainMapView({
                 fill="none"
                 stroke={line.color}
                 strokeWidth={line.width}
-                strokeDasharray={line.isDashed ? '2 7' : undefined}
                 strokeLinecap="round"
                 strokeLinejoin="round"
               />

@@ -159,6 +159,7 @@ export class AppDriver {
 
   async loadSampleTrips() {
     await this.runDevAction('Load sample trips');
+    await expect(this.getByTestId(/-trip$/)).toHaveCount(5);
     await expect(this.getText('Loading the forecast…')).toHaveCount(0);
   }
 

@@ -58,6 +58,13 @@ test('a 3-day trip', async ({ app, page }) => {
     () => app.tap('Back'),
   );
 
+  await reportTiming(
+    page,
+    '  and its first day card',
+    () => measureTap(card, 'Best time to leave'),
+    () => app.tap('Back'),
+  );
+
   await card.click();
   await reportTiming(
     page,
@@ -89,6 +96,13 @@ test('a 60-day trip with 10 stops a day', async ({ app, page }) => {
     page,
     'Open Trip Detail, 60 days',
     () => measureTap(card, 'Last updated'),
+    () => app.tap('Back'),
+  );
+
+  await reportTiming(
+    page,
+    '  and its first day card',
+    () => measureTap(card, 'Best time to leave'),
     () => app.tap('Back'),
   );
 

@@ -5,6 +5,7 @@ import type { ColorName } from '../theme/palettes';
 import {
   COMPACT_FONT_SCALE,
   FONT_FAMILIES,
+  MAX_FONT_SCALES,
   TEXT_STYLES,
   type FontWeight,
   type TextVariant,
@@ -39,7 +40,7 @@ export function AppText({
   const palette = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact || variant === 'display' ? COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         { color: palette[color], textAlign: align, flexShrink: 1 },

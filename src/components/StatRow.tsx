@@ -10,7 +10,7 @@ import { Row } from './layout';
 export function StatRow({ stats }: { stats: Record<string, string> }): ReactElement {
   const { border } = useTheme();
   return (
-    <Row>
+    <Row wraps style={styles.row}>
       {Object.entries(stats).map(([label, value], index) => (
         <View
           key={label}
@@ -30,5 +30,6 @@ export function StatRow({ stats }: { stats: Record<string, string> }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, flexShrink: 1, minWidth: '26%', paddingHorizontal: SPACING.xs },
+  row: { rowGap: SPACING.sm, marginHorizontal: -SPACING.md },
+  stat: { flexGrow: 1, minWidth: '26%', paddingHorizontal: SPACING.xs },
 });

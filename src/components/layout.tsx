@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 
@@ -20,6 +20,11 @@ export function Row({ wraps, style, ...props }: StackProps & { wraps?: boolean }
       {...props}
     />
   );
+}
+
+/** Returns the style of a row item that makes its neighbours wrap below `minWidth` of text. */
+export function useFlexibleTextStyle(minWidth: number): ViewStyle {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useWindowDimensions().fontScale };
 }
 
 /** Whether a small phone or large text leaves too little width for side-by-side layouts. */

@@ -10,6 +10,9 @@ export interface LinkSource {
 
 const TRIP_LINK_PATTERN = /^fairmile:\/\/trips\/([^/?#]+)/i;
 
+/** The navigator mounts again after an error, and must not reopen the link that caused it. */
+const launchedSources = new WeakSet<LinkSource>();
+
 /** Opens each `fairmile://trips/<id>` link directly above the list. Returns a cleanup function. */
 export function subscribeToTripLinks(
   links: LinkSource,
@@ -25,7 +28,8 @@ export function subscribeToTripLinks(
     );
   }
 
-  void links.getInitialURL().then(openLink);
+  if (!launchedSources.has(links)) void links.getInitialURL().then(openLink);
+  launchedSources.add(links);
   const subscription = links.addEventListener('url', ({ url }) => openLink(url));
   return () => subscription.remove();
 }

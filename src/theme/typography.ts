@@ -28,5 +28,8 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** Headings are large already, so they scale less than body text. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.25, title: 1.6 };
+
 /** The text scale limit inside charts, markers and bars whose size is fixed. */
 export const COMPACT_FONT_SCALE = 1.2;

@@ -9,7 +9,7 @@ import type { Timestamp } from '../../src/lib/time/units';
 import type { FakeClock, FakeNetwork } from './device';
 import { createFakeHttpApi, type FakeHttpApi } from './httpApi';
 
-const CLEAR_HOUR: OpenMeteoHour = {
+export const CLEAR_HOUR: OpenMeteoHour = {
   temperature_2m: 10,
   precipitation_probability: 0,
   weather_code: 0,

@@ -20,7 +20,6 @@ const TILE_TIMEOUT_MS = 10_000;
 /** The time that SVG content gets to draw after its layout. */
 const MARKER_DRAW_MS = 500;
 const CAMERA_ANIMATION_MS = 300;
-const DASH_PATTERN = [8, 8];
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
@@ -67,7 +66,6 @@ const NativeLine = memo(function NativeLine({
       coordinates={line.positions.map(toLatLng)}
       strokeColor={line.color}
       strokeWidth={line.width}
-      lineDashPattern={line.isDashed ? DASH_PATTERN : undefined}
       zIndex={zIndex}
     />
   );
@@ -84,6 +82,7 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const reducesMotion = useReducedMotion();
+  const [initialCamera] = useState(() => toGoogleCamera(camera));
   const [isReady, setIsReady] = useState(false);
   const [hasTiles, setHasTiles] = useState(false);
 
@@ -115,7 +114,7 @@ export function NativeMapView({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialCamera={toGoogleCamera(camera)}
+      initialCamera={initialCamera}
       customMapStyle={useTheme().isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
       // The padding keeps Google's logo uncovered. Android can apply it only to a ready map.
       mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}

@@ -8,7 +8,6 @@ export interface MapLine {
   positions: Coordinates[];
   color: string;
   width: number;
-  isDashed: boolean;
 }
 
 export interface MapMarker {

@@ -55,8 +55,8 @@ test('a hazard that starts before its pass gives its time with "from"', () => {
   });
   const hazard = hazards[0]!;
 
-  expect(formatHazardDetail(hazard, NOW, locale)).toBe('From Fri 9:00 AM · about 45 min');
-  expect(formatHazardSummary(hazard, NOW, locale)).toBe('Snow on Vail Pass, from Fri 9:00 AM');
+  expect(formatHazardDetail(hazard, NOW, locale)).toBe('Fri from 9:00 AM · about 45 min');
+  expect(formatHazardSummary(hazard, NOW, locale)).toBe('Snow on Vail Pass, Fri from 9:00 AM');
   expect(formatSegmentHazard(hazard, locale)).toBe('Snow on Vail Pass, from 9:00 AM');
 });
 

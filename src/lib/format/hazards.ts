@@ -99,11 +99,14 @@ export function formatSegmentHazard(hazard: Hazard, locale: Locale): string {
   return `${formatHazardName(hazard)}${separator}${formatDayTime(hazard.time, locale)}`;
 }
 
+function formatHazardStart(hazard: Hazard, now: Timestamp, locale: Locale): string {
+  return formatDateAndTime(hazard.time, now, locale, startsBeforeLandmark(hazard) ? ' from ' : ' ');
+}
+
 /** Returns the time, and whichever of position and duration `formatHazardTitle` omits. */
 export function formatHazardDetail(hazard: Hazard, now: Timestamp, locale: Locale): string {
-  const timePrefix = startsBeforeLandmark(hazard) ? 'From ' : '';
   return joinParts(
-    timePrefix + formatDateAndTime(hazard.time, now, locale),
+    formatHazardStart(hazard, now, locale),
     hazard.point.landmark
       ? formatHazardDuration(hazard)
       : formatPointPosition(hazard.point, locale),
@@ -117,9 +120,8 @@ export function formatHazardSummary(hazard: Hazard, now: Timestamp, locale: Loca
   const location = point.landmark
     ? formatLandmarkLocation(point.landmark)
     : formatStopLocation(point);
-  const timePrefix = startsBeforeLandmark(hazard) ? 'from ' : '';
   return joinParts(
-    `${HAZARD_LABELS[kind]} ${location}, ${timePrefix}${formatDateAndTime(time, now, locale)}`,
+    `${HAZARD_LABELS[kind]} ${location}, ${formatHazardStart(hazard, now, locale)}`,
     isLessCertain(time.timestamp, now) && LESS_CERTAIN_LABEL,
   );
 }

@@ -39,9 +39,15 @@ export function formatDayTime(time: DayTime, locale: Locale): string {
 }
 
 /** Returns "Today 10:45 AM", "Fri 10:45 AM" or "Jan 22 3:00 PM", in the zone of `time`. */
-export function formatDateAndTime(time: DayTime, now: Timestamp, locale: Locale): string {
+export function formatDateAndTime(
+  time: DayTime,
+  now: Timestamp,
+  locale: Locale,
+  separator = ' ',
+): string {
   const localDate = toLocalDate(roundToMinute(time.timestamp), time.timeZone);
-  return `${formatShortDate(localDate, toLocalDate(now, time.timeZone))} ${formatZonedTime(time, locale)}`;
+  const date = formatShortDate(localDate, toLocalDate(now, time.timeZone));
+  return date + separator + formatZonedTime(time, locale);
 }
 
 /** Returns "9:32 AM" for today and "Jan 8, 9:32 AM" otherwise, in the phone's zone. */

@@ -6,25 +6,35 @@ import { getHazardSeverity } from '../weather/hazardKinds';
 import { projectCoordinates, type Camera, type ScreenOffset, type Size } from './camera';
 
 export const PILL_SIZE: Size = { width: 78, height: 36 };
-export const STOP_LABEL_SIZE: Size = { width: 104, height: 16 };
+export const STOP_LABEL_SIZE: Size = { width: 94, height: 16 };
 /** The distance from a position to the near edge of its pill or label. */
 export const MARKER_GAP = 10;
+/** Room around a fitted route for the markers of its outermost points. */
+export const FIT_MARGIN = 48;
 
 const DOT_SIZE: Size = { width: 12, height: 12 };
 /** A marker may clip the edge of a neighbouring dot, in square points. */
 const MAX_HIDDEN_DOT_AREA = 90;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_PILL_COUNT = 5;
+const NARROWEST_SCREEN_WIDTH = 320;
 
-export type Side = 'above' | 'below' | 'left' | 'right';
-
-/** The direction from a position to a marker on each side of it. */
-export const SIDE_DIRECTIONS: Record<Side, ScreenOffset> = {
+/** The direction from a position to a marker on each side of it, in order of preference. */
+export const SIDE_DIRECTIONS = {
   above: { x: 0, y: -1 },
+  aboveLeft: { x: -0.65, y: -1 },
+  aboveRight: { x: 0.65, y: -1 },
   below: { x: 0, y: 1 },
+  belowLeft: { x: -0.65, y: 1 },
+  belowRight: { x: 0.65, y: 1 },
   left: { x: -1, y: 0 },
   right: { x: 1, y: 0 },
-};
+} satisfies Record<string, ScreenOffset>;
+
+export type Side = keyof typeof SIDE_DIRECTIONS;
+
+const PILL_SIDES = Object.keys(SIDE_DIRECTIONS) as Side[];
+const STOP_LABEL_SIDES: Side[] = ['below', 'above', 'left', 'right'];
 
 type Box = ScreenOffset & Size;
 
@@ -62,17 +72,34 @@ function getOverlapArea(box: Box, obstacles: Box[]): number {
   }, 0);
 }
 
-/** The selected point, then hazards, passes, the two ends and changes of condition. */
-function sortByImportance(points: ForecastPoint[], selectedId: string | null): ForecastPoint[] {
+/** Hazards first, then passes, the two ends and changes of condition. */
+function sortByImportance(points: ForecastPoint[]): ForecastPoint[] {
   const ranked = sortBy(
     points.map((point, index) => ({ point, index })),
-    ({ point }) => Number(point.id !== selectedId),
     ({ point }) => -Math.max(0, ...point.hazardKinds.map(getHazardSeverity)),
     ({ point }) => Number(point.landmark?.kind !== 'pass'),
     ({ index }) => Number(index > 0 && index < points.length - 1),
     ({ point, index }) => Number(point.weather.condition === points[index - 1]?.weather.condition),
   );
   return ranked.map(({ point }) => point);
+}
+
+interface Placement {
+  id: string;
+  side: Side;
+  box: Box;
+  /** The area of other markers that `box` covers. */
+  markerOverlap: number;
+  /** The area of the route's dots that `box` covers. */
+  dotOverlap: number;
+}
+
+function sortByOverlap(placements: Placement[]): Placement[] {
+  return sortBy(
+    placements,
+    (placement) => placement.markerOverlap,
+    (placement) => placement.dotOverlap,
+  );
 }
 
 /**
@@ -85,55 +112,63 @@ export function layOutMarkers(
   camera: Camera,
   selectedId: string | null,
 ): Map<string, Side> {
-  const sides = new Map<string, Side>();
   const getDotBox = (item: ForecastPoint | Stop): Box => ({
     ...projectCoordinates(item, camera),
     ...DOT_SIZE,
   });
   const dotBoxes = [...points, ...stops].map(getDotBox);
+  const screenEdgeX = Math.max(
+    NARROWEST_SCREEN_WIDTH / 2,
+    ...dotBoxes.map(({ x }) => Math.abs(x) + FIT_MARGIN),
+  );
   const markerBoxes: Box[] = [];
+  const sides = new Map<string, Side>();
 
-  function placeMarker(
+  function listPlacements(
     item: ForecastPoint | Stop,
     size: Size,
-    verticalSides: Side[],
-    isRequired: boolean,
-  ): void {
-    if (sides.has(item.id)) return;
+    allowedSides: Side[],
+  ): Placement[] {
+    if (sides.has(item.id)) return [];
     const position = getDotBox(item);
-    const getOverlap = (side: Side, boxes: Box[]): number =>
-      getOverlapArea(getBox(position, side, size), boxes);
-    const side = getElement(
-      sortBy<Side>(
-        [...verticalSides, position.x > 0 ? 'left' : 'right'],
-        (candidate) => getOverlap(candidate, markerBoxes),
-        (candidate) => getOverlap(candidate, dotBoxes),
-      ),
-      0,
-    );
-    const isFree =
-      getOverlap(side, markerBoxes) === 0 && getOverlap(side, dotBoxes) <= MAX_HIDDEN_DOT_AREA;
-    if (!isFree && !isRequired) return;
-    sides.set(item.id, side);
-    markerBoxes.push(getBox(position, side, size));
+    return allowedSides.flatMap((side) => {
+      const box = getBox(position, side, size);
+      if (Math.abs(box.x) + box.width / 2 > screenEdgeX) return [];
+      const markerOverlap = getOverlapArea(box, markerBoxes);
+      return { id: item.id, side, box, markerOverlap, dotOverlap: getOverlapArea(box, dotBoxes) };
+    });
   }
 
-  function placePill(point: ForecastPoint, isRequired: boolean): void {
-    placeMarker(point, PILL_SIZE, ['above', 'below'], isRequired);
+  /** Applies the best of `placements`, if it is free or `isRequired`. */
+  function placeMarker(placements: Placement[], isRequired = false): void {
+    const [best] = sortByOverlap(placements);
+    if (!best) return;
+    if (!isRequired && (best.markerOverlap > 0 || best.dotOverlap > MAX_HIDDEN_DOT_AREA)) return;
+    sides.set(best.id, best.side);
+    markerBoxes.push(best.box);
   }
 
-  const rankedPoints = sortByImportance(points, selectedId);
-  for (const point of rankedPoints) {
-    if (point.id === selectedId || point.hazardKinds.length > 0)
-      placePill(point, point.id === selectedId);
-  }
+  const listPillPlacements = (point: ForecastPoint): Placement[] =>
+    listPlacements(point, PILL_SIZE, PILL_SIDES);
+  const hasPill = ({ id }: ForecastPoint): boolean => sides.has(id);
+  const rankedPoints = sortByImportance(points);
+  const worstKind = rankedPoints[0]?.hazardKinds[0];
+  const worstPoints = rankedPoints.filter(
+    (point) => worstKind && point.hazardKinds[0] === worstKind,
+  );
+
+  placeMarker(points.filter(({ id }) => id === selectedId).flatMap(listPillPlacements), true);
+  for (const point of worstPoints) placeMarker(listPillPlacements(point));
+  if (!worstPoints.some(hasPill)) placeMarker(worstPoints.flatMap(listPillPlacements), true);
   for (const stop of stops) {
     const width = Math.min(STOP_LABEL_SIZE.width, stop.name.length * LABEL_CHARACTER_WIDTH);
-    placeMarker(stop, { ...STOP_LABEL_SIZE, width }, ['below', 'above'], false);
+    placeMarker(listPlacements(stop, { ...STOP_LABEL_SIZE, width }, STOP_LABEL_SIDES));
   }
-  for (const point of rankedPoints) placePill(point, false);
-  for (const point of rankedPoints) {
-    if (points.filter(({ id }) => sides.has(id)).length < MIN_PILL_COUNT) placePill(point, true);
+  for (const point of rankedPoints) placeMarker(listPillPlacements(point));
+
+  const isOneSegment = stops.length <= 2;
+  while (isOneSegment && points.filter(hasPill).length < Math.min(MIN_PILL_COUNT, points.length)) {
+    placeMarker(rankedPoints.flatMap(listPillPlacements), true);
   }
   return sides;
 }

@@ -62,6 +62,15 @@ describe('candidate dates', () => {
 
     expect(listDates({ trip })).toEqual(['2027-01-18', '2027-01-25']);
   });
+
+  test('a repeating trip is not offered today once that occurrence has ended', () => {
+    const trip = buildCommute({ repeatDays: [3] });
+
+    expect(listDates({ trip, now: parseDenverTime('2027-01-13 18:00') })).toEqual([
+      '2027-01-20',
+      '2027-01-27',
+    ]);
+  });
 });
 
 describe('the cache ranges', () => {

@@ -5,7 +5,7 @@ import { getShare } from '../forecast/shares';
 import { buildTripForecast, type TripForecast } from '../forecast/tripForecast';
 import { previewOccurrence, type TripRecord } from '../forecast/tripRecord';
 import { scheduleDay } from '../schedule/daySchedule';
-import { findFirstStartDate } from '../schedule/recurrence';
+import { findFirstStartDate, findNextOccurrenceDate } from '../schedule/recurrence';
 import { hasDeparted } from '../schedule/status';
 import { scheduleTrip } from '../schedule/tripSchedule';
 import { addDays, countDaysBetween } from '../time/calendar';
@@ -20,7 +20,9 @@ const ADVERSE_CONDITIONS: Condition[] = ['freezing', 'thunder', 'snow', 'fog', '
 /** Returns the dates from today on which the trip can start and arrive inside the horizon. */
 export function listCandidateDates(record: TripRecord, now: Timestamp): IsoDate[] {
   const dates: IsoDate[] = [];
-  let date = findFirstStartDate(record.trip, toLocalDate(now, record.schedule.departure.timeZone));
+  const today = toLocalDate(now, record.schedule.departure.timeZone);
+  // A repeating trip skips today once today's occurrence has ended.
+  let date = findNextOccurrenceDate({ ...record, trip: { ...record.trip, startDate: today } }, now);
   while (scheduleTrip(record, date).arrival.timestamp <= getHorizonEnd(now)) {
     dates.push(date);
     date = findFirstStartDate(record.trip, addDays(date, 1));

@@ -6,7 +6,7 @@ import { Chip } from '../../components/Button';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
 import { GripVerticalIcon, TimerIcon } from '../../components/icons';
-import { Row } from '../../components/layout';
+import { Row, useFlexibleTextStyle } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { formatDuration } from '../../lib/format/units';
 import type { Segment } from '../../lib/schedule/daySchedule';
@@ -52,7 +52,7 @@ export function RestStopRow({
             kind="rest"
             place={stop}
             accessibilityHint="Change or remove this stop"
-            style={styles.stop}
+            style={useFlexibleTextStyle(120)}
             onPress={onEdit}
           />
           <Chip
@@ -86,6 +86,5 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0 },
   row: { marginHorizontal: SPACING.sm, paddingLeft: SPACING.sm, borderRadius: RADIUS.control },
   fields: { justifyContent: 'flex-end' },
-  stop: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   handle: { alignItems: 'center', marginRight: -SPACING.xs },
 });

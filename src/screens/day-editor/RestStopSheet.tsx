@@ -17,7 +17,7 @@ import { MAX_DWELL_MINUTES, type Stop } from '../../lib/trip/model';
 import { useAppNavigation } from '../../navigation/routes';
 import { useStores } from '../../stores/hooks';
 
-const DWELL_PRESET_MINUTES = [0, 15, 30, 60, 120];
+const DWELL_PRESET_MINUTES = [0, 15, 30, 60];
 const DWELL_STEP_MINUTES = 5;
 
 interface RestStopSheetProps {

@@ -20,7 +20,7 @@ import { getElement } from '../../lib/collections';
 import type { DayForecast, SegmentForecast } from '../../lib/forecast/dayForecast';
 import type { ForecastPoint } from '../../lib/forecast/forecastPoints';
 import {
-  formatSummary,
+  CONDITION_LABELS,
   LESS_CERTAIN_LABEL,
   NOT_YET_AVAILABLE_LABEL,
 } from '../../lib/format/conditions';
@@ -84,9 +84,9 @@ function useDriveDescription(
     : { icon: CloudOffIcon, label: 'No forecast' };
   const status = unroutedSegment ? routeStatus : weatherStatus;
   const weatherText = joinParts(
-    formatSummary(summary, locale),
+    summary.dominant && CONDITION_LABELS[summary.dominant.condition],
     hazards[0] && formatHazardName(hazards[0]),
-    unroutedSegment && 'Part has no route',
+    unroutedSegment && 'Part of the route is missing',
   );
   return {
     icon: summary.dominant ? (

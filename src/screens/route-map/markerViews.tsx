@@ -16,9 +16,7 @@ import { LIGHT_PALETTE } from '../../theme/palettes';
 import { TONES } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 
-const LABEL_ALIGNMENTS: Record<Side, TextStyle['textAlign']> = {
-  above: 'center',
-  below: 'center',
+const LABEL_ALIGNMENTS: Partial<Record<Side, TextStyle['textAlign']>> = {
   left: 'right',
   right: 'left',
 };
@@ -125,7 +123,7 @@ export function StopLabel({ name, side }: { name: string; side: Side }): ReactEl
       <AppText
         variant="footnote"
         weight="bold"
-        align={LABEL_ALIGNMENTS[side]}
+        align={LABEL_ALIGNMENTS[side] ?? 'center'}
         numberOfLines={1}
         allowFontScaling={false}
         style={[styles.label, halo]}

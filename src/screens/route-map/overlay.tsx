@@ -33,12 +33,9 @@ export function buildMapLines(routeLines: RouteLine[], palette: Palette): MapLin
     positions,
     color: condition ? palette.routeOutline : palette.secondaryText,
     width: condition ? 9 : 3,
-    isDashed: !condition,
   }));
   const fills = routeLines.flatMap(({ id, positions, condition }) =>
-    condition
-      ? { id, positions, color: palette.conditions[condition], width: 5, isDashed: false }
-      : [],
+    condition ? { id, positions, color: palette.conditions[condition], width: 5 } : [],
   );
   return [...outlines, ...fills];
 }

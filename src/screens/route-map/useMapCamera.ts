@@ -2,10 +2,9 @@ import { useMemo, useState } from 'react';
 
 import type { Coordinates } from '../../lib/geo/coordinates';
 import { fitCamera, isInViewport, type Camera, type Size } from '../../lib/map/camera';
+import { FIT_MARGIN } from '../../lib/map/markerLayout';
 import type { RouteLine } from '../../lib/map/routeLines';
 
-/** Room at each edge for the markers of the outermost points. */
-const FIT_MARGIN = 48;
 const MIN_FIT_SIZE = 80;
 
 interface MapCamera {

@@ -31,7 +31,6 @@ function TimelineRow({ time, rail, children }: TimelineRowProps): ReactElement {
       variant="caption"
       weight="semibold"
       align={isNarrow ? 'left' : 'right'}
-      isNumeric
       style={styles.time}
     >
       {time}
@@ -123,7 +122,7 @@ export function DayTimeline({ tripId, day, isCurrent }: DayTimelineProps): React
 const styles = StyleSheet.create({
   timeline: { gap: 2, marginTop: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  timeColumn: { width: 64 },
+  timeColumn: { width: 66 },
   time: { paddingTop: 1 },
   rail: { width: STOP_NODE_SIZE, alignItems: 'center' },
   stop: { justifyContent: 'space-between', columnGap: SPACING.sm },

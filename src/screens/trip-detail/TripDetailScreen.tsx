@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 
 import { Button, IconButton } from '../../components/Button';
@@ -37,6 +37,8 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
   const [isPulling, setIsPulling] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  // The day cards are mostly below the screen, so they mount right after the first frame.
+  const showsDays = useDeferredValue(true, false);
   const hiddenDayCount = showsEarlierDays ? 0 : (forecast.currentDayIndex ?? 0);
 
   useEffect(() => {
@@ -62,7 +64,7 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
       />
       <StatusBanner forecast={forecast} onRetry={refreshManually} />
       <FlatList
-        data={forecast.days.slice(hiddenDayCount)}
+        data={showsDays ? forecast.days.slice(hiddenDayCount) : []}
         keyExtractor={(day) => String(day.schedule.dayIndex)}
         initialNumToRender={1}
         maxToRenderPerBatch={2}
@@ -105,7 +107,7 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
             />
           </Column>
         )}
-        ListFooterComponent={WeatherAttribution}
+        ListFooterComponent={showsDays ? WeatherAttribution : null}
       />
     </Screen>
   );

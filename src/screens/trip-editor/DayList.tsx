@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, useDeferredValue, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,7 +6,7 @@ import { AppText, Caption } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { Chevron, Disc } from '../../components/Icon';
-import { Column, Row, useIsNarrow } from '../../components/layout';
+import { Column, Row, useFlexibleTextStyle, useIsNarrow } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { WarningBadge } from '../../components/weather/HazardIcon';
 import { getElement } from '../../lib/collections';
@@ -16,6 +16,7 @@ import { formatDayOverlap } from '../../lib/format/schedule';
 import { formatCount, formatEndpoints, isolateName, joinParts } from '../../lib/format/text';
 import { findDayOverlaps } from '../../lib/schedule/tripSchedule';
 import type { ClockTime, IsoDate } from '../../lib/time/units';
+import { MAX_DAY_COUNT } from '../../lib/trip/model';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLocale, useStores } from '../../stores/hooks';
 import { SPACING } from '../../theme/metrics';
@@ -24,6 +25,8 @@ import { useTheme } from '../../theme/useTheme';
 import { DepartTimeField } from '../shared/DepartTimeField';
 import { formatStay } from '../shared/tripText';
 import { useDraftSchedule } from '../shared/useDraftSchedule';
+
+const FIRST_FRAME_ROW_COUNT = 6;
 
 function formatDayStops({ skipsDriving, start, end }: DayDraft): string {
   if (skipsDriving) return formatStay(start);
@@ -66,7 +69,7 @@ const DayRow = memo(function DayRow({
       <Row wraps style={styles.fields}>
         <Touchable
           aria-label={joinParts(`Day ${dayIndex + 1}`, title, error ?? detail)}
-          style={styles.button}
+          style={[styles.button, useFlexibleTextStyle(140)]}
           onPress={openDay}
         >
           <Disc size={32} style={{ backgroundColor: useTheme()[fill] }}>
@@ -109,29 +112,33 @@ export function DayList({ errors, showsErrors, invalidDayRef }: DayListProps): R
   const locale = useLocale();
   const schedules = useDraftSchedule();
   const overlaps = findDayOverlaps(schedules);
+  // The rows below the screen mount right after the first frame.
+  const maxRowCount = useDeferredValue(MAX_DAY_COUNT, FIRST_FRAME_ROW_COUNT);
   const invalidDayIndex = errors.findIndex(Boolean);
   return (
     <ListCard>
-      {resolveDays(draft).map((day, dayIndex) => {
-        const overlap = overlaps.get(dayIndex);
-        return (
-          <View
-            key={day.id}
-            collapsable={false}
-            ref={dayIndex === invalidDayIndex ? invalidDayRef : undefined}
-          >
-            <DayRow
-              dayIndex={dayIndex}
-              date={getElement(schedules, dayIndex).date}
-              title={formatDayStops(day)}
-              note={formatDayNote(day)}
-              departTime={day.skipsDriving ? null : day.departTime}
-              error={showsErrors ? errors[dayIndex] : null}
-              warning={overlap && formatDayOverlap(overlap, locale)}
-            />
-          </View>
-        );
-      })}
+      {resolveDays(draft)
+        .slice(0, maxRowCount)
+        .map((day, dayIndex) => {
+          const overlap = overlaps.get(dayIndex);
+          return (
+            <View
+              key={day.id}
+              collapsable={false}
+              ref={dayIndex === invalidDayIndex ? invalidDayRef : undefined}
+            >
+              <DayRow
+                dayIndex={dayIndex}
+                date={getElement(schedules, dayIndex).date}
+                title={formatDayStops(day)}
+                note={formatDayNote(day)}
+                departTime={day.skipsDriving ? null : day.departTime}
+                error={showsErrors ? errors[dayIndex] : null}
+                warning={overlap && formatDayOverlap(overlap, locale)}
+              />
+            </View>
+          );
+        })}
     </ListCard>
   );
 }
@@ -140,9 +147,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
   fields: { columnGap: 6, justifyContent: 'flex-end' },
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { TextField } from '../../components/TextField';
 import { useStores } from '../../stores/hooks';
-import { FONT_FAMILIES, TEXT_STYLES } from '../../theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_STYLES } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 export function NameCard({
@@ -34,6 +34,7 @@ export function NameCard({
         placeholder="Weekend away"
         autoFocus={autoFocus}
         returnKeyType="done"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
         value={draft.name}
         style={[styles.input, draft.name === '' && styles.placeholder]}
         onChangeText={(name) => updateDraft((current) => ({ ...current, name }))}

@@ -17,6 +17,7 @@ import { isolateName } from '../../lib/format/text';
 import { formatClockTime } from '../../lib/format/times';
 import { getReturnStartDate, isCommute } from '../../lib/trip/copies';
 import type { Trip } from '../../lib/trip/model';
+import { useAppNavigation } from '../../navigation/routes';
 import { useLocale, useStores, useToday, useTripForecast } from '../../stores/hooks';
 import { formatTripDates } from '../shared/tripText';
 import { useOpenEditor } from '../shared/useOpenEditor';
@@ -36,6 +37,7 @@ export function TripActionsSheet({ record, onClose }: TripActionsSheetProps): Re
   const forecast = useTripForecast(record);
   const locale = useLocale();
   const today = useToday();
+  const navigation = useAppNavigation();
   const openEditor = useOpenEditor();
   const runSave = useSaveAction();
   const [step, setStep] = useState<'menu' | 'return-time' | 'delete'>('menu');
@@ -45,7 +47,9 @@ export function TripActionsSheet({ record, onClose }: TripActionsSheetProps): Re
     onClose();
     void runSave(async () => {
       const copy = await createCopy();
-      showToast(message, { action: { label: 'Edit', onPress: () => openEditor(copy.id) } });
+      const action = { label: 'Edit', onPress: () => openEditor(copy.id) };
+      // If the user has opened the editor meanwhile, Edit would replace their draft.
+      showToast(message, navigation.isFocused() ? { action } : {});
     });
   }
 
