@@ -1,7 +1,7 @@
 // A benchmark: it prints medians and has no thresholds.
 import type { Locator, Page } from '@playwright/test';
 
-import { test } from '../support/appDriver';
+import { test, type AppDriver } from '../support/appDriver';
 
 const CPU_SLOWDOWN = 4;
 const RUN_COUNT = 7;
@@ -47,23 +47,27 @@ async function reportTiming(
   console.log(`${name}: median ${median} ms, first ${durations[0]} ms`);
 }
 
+async function reportTripDetailTimings(app: AppDriver, card: Locator, tripLength: string) {
+  const goBack = () => app.tap('Back');
+  await reportTiming(
+    app.page,
+    `Open Trip Detail, ${tripLength}`,
+    () => measureTap(card, 'Last updated'),
+    goBack,
+  );
+  await reportTiming(
+    app.page,
+    '  and its first day card',
+    () => measureTap(card, 'Best time to leave'),
+    goBack,
+  );
+}
+
 test('a 3-day trip', async ({ app, page }) => {
   await app.launch();
   await app.loadSampleTrips();
   const card = app.getTripCard('Canyon country');
-  await reportTiming(
-    page,
-    'Open Trip Detail, 3 days',
-    () => measureTap(card, 'Last updated'),
-    () => app.tap('Back'),
-  );
-
-  await reportTiming(
-    page,
-    '  and its first day card',
-    () => measureTap(card, 'Best time to leave'),
-    () => app.tap('Back'),
-  );
+  await reportTripDetailTimings(app, card, '3 days');
 
   await card.click();
   await reportTiming(
@@ -92,19 +96,7 @@ test('a 60-day trip with 10 stops a day', async ({ app, page }) => {
   await app.launch();
   await app.runDevAction('Load a 60-day trip');
   const card = app.getByTestId('upcoming-trip').filter({ hasText: 'of 60 days' });
-  await reportTiming(
-    page,
-    'Open Trip Detail, 60 days',
-    () => measureTap(card, 'Last updated'),
-    () => app.tap('Back'),
-  );
-
-  await reportTiming(
-    page,
-    '  and its first day card',
-    () => measureTap(card, 'Best time to leave'),
-    () => app.tap('Back'),
-  );
+  await reportTripDetailTimings(app, card, '60 days');
 
   await card.click();
   await reportTiming(

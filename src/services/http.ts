@@ -8,7 +8,7 @@ import * as v from 'valibot';
 
 import type { Failure, FailureKind, Result } from '../lib/result';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 /** Open-Meteo's longest quota window. A far longer delay would overflow `setTimeout`. */
 const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
 

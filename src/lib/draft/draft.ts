@@ -37,7 +37,7 @@ export function createDraft(startDate: IsoDate, createId: CreateId): TripDraft {
   return { id: createId(), name: '', startDate, repeatDays: [], dayCount: 1, days };
 }
 
-export function isValidDayCount(dayCount: number): boolean {
+function isValidDayCount(dayCount: number): boolean {
   return Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_DAY_COUNT;
 }
 

@@ -18,7 +18,7 @@ export function areStopsTooClose(from: Coordinates, to: Coordinates): boolean {
   return getDistanceMeters(from, to) < MIN_SEGMENT_METERS;
 }
 
-export function isValidDwell(dwellMinutes: number): boolean {
+function isValidDwell(dwellMinutes: number): boolean {
   return Number.isInteger(dwellMinutes) && dwellMinutes >= 0 && dwellMinutes <= MAX_DWELL_MINUTES;
 }
 

@@ -2,7 +2,7 @@ import { VEHICLE_PROFILES, type Vehicle } from '../settings/settings';
 import type { HourlyWeather } from './hourlyWeather';
 
 /** Worst first. */
-export const HAZARD_KINDS = [
+const HAZARD_KINDS = [
   'freezing-rain',
   'heavy-snow',
   'thunderstorm',

@@ -21,6 +21,7 @@ const GAP_MESSAGES: Record<Exclude<ForecastGap, 'loading'>, string> = {
   'route-offline': 'The forecast will follow by itself.',
   'weather-offline': 'Your routes and times are below.',
   'route-failed': 'The forecast follows the road. See why it’s missing below.',
+  'no-data': 'The weather service has nothing for these roads right now.',
   'weather-failed': 'We’ll keep trying. Your routes and times are below.',
 };
 

@@ -51,6 +51,12 @@ describe('the list', () => {
     expect(screen.getByText('Less certain')).toBeVisible();
   });
 
+  it('stops loading when the weather service has no values', async () => {
+    await renderApp({ trips: [buildTrip()], weather: () => ({ weather_code: null }) });
+
+    expect(screen.getByText('No forecast for this route')).toBeVisible();
+  });
+
   it('shows the weekdays of a repeating trip', async () => {
     await renderApp({ trips: [buildCommute()] });
 

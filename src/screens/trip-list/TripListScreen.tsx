@@ -45,6 +45,17 @@ function buildListItems(records: TripRecord[], now: Timestamp): ListItem[] {
   );
 }
 
+function ListFooter(): ReactElement {
+  return (
+    <Column style={styles.footer}>
+      <AppText variant="footnote" color="secondaryText" align="center">
+        Press and hold a trip to copy, reverse or delete it.
+      </AppText>
+      <WeatherAttribution />
+    </Column>
+  );
+}
+
 export function TripListScreen({ navigation }: ScreenProps<'TripList'>): ReactElement {
   const records = useStore(useStores().trips, (state) => state.records);
   const now = useNow();
@@ -99,8 +110,7 @@ export function TripListScreen({ navigation }: ScreenProps<'TripList'>): ReactEl
                 <TripCard {...cardProps} onOpenMenu={setMenuTripId} />
               </Column>
             )}
-            ListFooterComponent={WeatherAttribution}
-            ListFooterComponentStyle={styles.footer}
+            ListFooterComponent={ListFooter}
           />
           <Button {...newTripAction} style={[styles.newTripButton, buttonStyle]} />
         </>
@@ -113,7 +123,7 @@ export function TripListScreen({ navigation }: ScreenProps<'TripList'>): ReactEl
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between', paddingVertical: SPACING.sm },
   item: { paddingBottom: SPACING.md },
-  footer: { marginTop: -SPACING.md, paddingBottom: NEW_TRIP_BUTTON_HEIGHT },
+  footer: { marginTop: SPACING.xs, paddingBottom: NEW_TRIP_BUTTON_HEIGHT },
   newTripButton: {
     position: 'absolute',
     right: SCREEN_MARGIN,
