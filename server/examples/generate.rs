@@ -23,7 +23,7 @@ enum Command {
     Roads { side: u64 },
     /// 1,000 random pairs of stops in that network, as CSV.
     Pairs { side: u64 },
-    /// A GeoNames dump with FACTOR times the rows of FILE. The copies have other names and positions.
+    /// A GeoNames dump with FACTOR times the rows of FILE, renamed and moved.
     Towns { file: PathBuf, factor: usize },
 }
 
@@ -124,10 +124,10 @@ fn write_towns(
         writeln!(output, "{line}")?;
         for _ in 1..factor {
             let mut columns = line.split('\t').map(String::from).collect_vec();
-            let prefix = generate_name(rng, 2);
+            let suffix = generate_name(rng, 2);
             for names in &mut columns[1..=3] {
                 *names =
-                    names.split_terminator(',').map(|name| format!("{prefix}{name}")).join(",");
+                    names.split_terminator(',').map(|name| format!("{name}{suffix}")).join(",");
             }
             for degrees in &mut columns[4..=5] {
                 *degrees = format!("{:.5}", degrees.parse::<f64>()? * rng.random_range(0.99..1.0));

@@ -26,11 +26,13 @@ pub struct Config {
     pub rate_limit_per_minute: u32,
 
     /// Comma-separated origins that browsers may call from, such as https://app.example.com.
-    #[arg(long, env, default_value = "", value_parser = |text: &str| parse_list(text, parse_origin))]
+    #[arg(long, env, default_value = "")]
+    #[arg(value_parser = |text: &str| parse_list(text, parse_origin))]
     pub allowed_origins: List<HeaderValue>,
 
     /// Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted.
-    #[arg(long, env, default_value = "", value_parser = |text: &str| parse_list(text, parse_network))]
+    #[arg(long, env, default_value = "")]
+    #[arg(value_parser = |text: &str| parse_list(text, parse_network))]
     pub trusted_proxies: List<IpNet>,
 }
 

@@ -24,7 +24,7 @@ impl EncodedBlob {
     pub fn decode<T: Blob>(self) -> anyhow::Result<T> {
         ensure!(
             self.format_version == T::FORMAT_VERSION,
-            "the stored {} has format version {}, but this server reads version {}; run import-osm again",
+            "the stored {} has format version {}, not {}; run import-osm again",
             T::NAME,
             self.format_version,
             T::FORMAT_VERSION,

@@ -1,7 +1,7 @@
 //! Builds the search index.
 //!
 //! The GeoNames batch depends on nothing else. The OpenStreetMap batch takes its states, countries
-//! and many of its towns from GeoNames, so either import rebuilds it, and their order is irrelevant.
+//! and many of its towns from GeoNames, so either import rebuilds it and their order is irrelevant.
 
 mod duplicates;
 mod keys;

@@ -7,7 +7,10 @@ use regex_lite::{Captures, Regex};
 use crate::geometry::Coordinates;
 
 /// Captures a sign, degrees, minutes and seconds.
-const ANGLE: &str = r#"([-−+])?(\d{1,3}(?:\.\d+)?(?:e-\d+)?)\s*(?:[°º]\s*(?:([\d.]+)\s*['′’]\s*(?:([\d.]+)\s*["″”])?)?)?"#;
+const ANGLE: &str = concat!(
+    r"([-−+])?(\d{1,3}(?:\.\d+)?(?:e-\d+)?)\s*",
+    r#"(?:[°º]\s*(?:([\d.]+)\s*['′’]\s*(?:([\d.]+)\s*["″”])?)?)?"#,
+);
 
 static POSITION: LazyLock<Regex> = LazyLock::new(|| {
     let pattern = format!(r"(?i)^\(?{ANGLE}\s*([NS])?[\s,;]+{ANGLE}\s*([EW])?\)?$");

@@ -27,7 +27,7 @@ pub enum RouteError {
 pub struct Router {
     graph: RoadGraph,
     index: EdgeIndex,
-    /// Shared by all threads: it takes 72 bytes per junction, and a request holds it only to search.
+    /// One for all threads: it takes 72 bytes per junction, and is locked only for the search.
     calculator: Mutex<PathCalculator>,
 }
 
