@@ -55,6 +55,7 @@ fn parse_network(text: &str) -> anyhow::Result<IpNet> {
 
 /// Serves until SIGTERM or Ctrl-C, then finishes the requests in progress.
 pub async fn serve(pool: PgPool, config: Config) -> anyhow::Result<()> {
+    configure_allocator();
     let state = AppState::load(&pool.connect_options()).await;
     pool.close().await;
     tokio::spawn(state.clone().poll_database());
@@ -75,6 +76,16 @@ pub async fn serve(pool: PgPool, config: Config) -> anyhow::Result<()> {
     }
     tracing::info!("stopped");
     Ok(())
+}
+
+/// Makes glibc return the arrays of a replaced graph to the system. By default it raises this
+/// threshold after large frees, and the process then grows with each import.
+fn configure_allocator() {
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    // SAFETY: mallopt takes no pointers and only sets a tuning parameter.
+    unsafe {
+        libc::mallopt(libc::M_MMAP_THRESHOLD, 512 * 1024);
+    }
 }
 
 #[cfg(unix)]

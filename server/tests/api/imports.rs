@@ -164,3 +164,22 @@ async fn a_town_whose_names_differ_by_an_article_appears_once() {
     import_rows(&app, &row).await.unwrap();
     assert_eq!(app.search_places("borderton").await.len(), 1);
 }
+
+#[tokio::test]
+async fn nearby_rows_with_one_name_and_population_are_one_town() {
+    let app = TestApp::new().await;
+    let rows = [format_row("Planken", "47.2"), format_row("Planken", "47.23")];
+    import_rows(&app, &rows.join("\n")).await.unwrap();
+    assert_eq!(app.search_labels("planken").await, ["Planken (Liechtenstein)"]);
+}
+
+#[tokio::test]
+async fn namesakes_with_no_other_town_nearby_are_numbered() {
+    let app = TestApp::new().await;
+    let rows = [format_row("Planken", "47.2"), format_row("Planken", "47.3")];
+    import_rows(&app, &rows.join("\n")).await.unwrap();
+    assert_eq!(
+        app.search_labels("planken").await,
+        ["Planken (No. 1, Liechtenstein)", "Planken (No. 2, Liechtenstein)"]
+    );
+}

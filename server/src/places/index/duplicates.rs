@@ -12,6 +12,13 @@ use crate::geometry::Bounds;
 use crate::places::normalize::normalize_name;
 use crate::places::{Feature, PlaceKind};
 
+const DEFAULT_GAP_METERS: f64 = 1500.0;
+/// Branches of one chain can be close together.
+const BUSINESS_GAP_METERS: f64 = 200.0;
+/// GeoNames lists some towns twice, with one population and two positions.
+const SAME_POPULATION_GAP_METERS: f64 = 5000.0;
+const MIN_DISTINCTIVE_POPULATION: i32 = 500;
+
 /// Entries merge if they have the same name and category, and lie next to each other.
 pub fn merge_duplicates(mut entries: Vec<Entry>) -> Vec<Entry> {
     let get_key =
@@ -54,31 +61,34 @@ fn get_division(entry: &Entry) -> Option<String> {
     }
 }
 
-/// Two namesakes are adjacent if their circles of this radius overlap.
-fn get_merge_radius(feature: &Feature) -> f64 {
-    let margin_meters = match feature.kind {
-        // Branches of one chain can be close together.
-        PlaceKind::Fuel | PlaceKind::Hotel => 100.0,
-        _ => 750.0,
-    };
-    feature.radius_meters + margin_meters
+fn are_adjacent(a: &Feature, b: &Feature) -> bool {
+    let is_business =
+        |feature: &Feature| matches!(feature.kind, PlaceKind::Fuel | PlaceKind::Hotel);
+    let max_gap_meters =
+        if a.population == b.population && a.population >= MIN_DISTINCTIVE_POPULATION {
+            SAME_POPULATION_GAP_METERS
+        } else if is_business(a) || is_business(b) {
+            BUSINESS_GAP_METERS
+        } else {
+            DEFAULT_GAP_METERS
+        };
+    let distance = a.coordinates.measure_distance(b.coordinates);
+    distance - a.radius_meters - b.radius_meters <= max_gap_meters
 }
 
 /// Returns a cluster id for each entry. A chain of adjacent entries is one cluster.
 fn find_clusters(entries: &[Entry]) -> Vec<usize> {
-    let circles = entries
-        .iter()
-        .enumerate()
-        .map(|(index, Entry { feature, .. })| {
-            (feature.coordinates, get_merge_radius(feature), index)
-        })
-        .collect_vec();
-    let circle_index = CircleIndex::new(circles.iter().copied());
+    let features = entries.iter().map(|entry| &entry.feature).enumerate();
+    let circles = CircleIndex::new(
+        features
+            .clone()
+            .map(|(index, feature)| (feature.coordinates, feature.radius_meters, index)),
+    );
     let mut clusters = UnionFind::new(entries.len());
-    for &(center, radius, index) in &circles {
-        for other_index in circle_index.list_candidates(center, radius) {
-            let (other_center, other_radius, _) = circles[other_index];
-            if center.measure_distance(other_center) <= radius + other_radius {
+    for (index, feature) in features {
+        let radius = feature.radius_meters + SAME_POPULATION_GAP_METERS;
+        for other_index in circles.list_candidates(feature.coordinates, radius) {
+            if other_index < index && are_adjacent(feature, &entries[other_index].feature) {
                 clusters.union(index, other_index);
             }
         }

@@ -69,7 +69,7 @@ fn is_spelling_variant(name: &str, alternate: &str) -> bool {
         && strsim::jaro_winkler(name, alternate) >= MIN_SPELLING_SIMILARITY
 }
 
-/// Returns the words by which people ask for any place of a kind: `camping akureyri`.
+/// Returns the words by which people ask for any place of a kind: `hotel akureyri`.
 fn list_kind_words(kind: PlaceKind) -> &'static [&'static str] {
     match kind {
         PlaceKind::Airport => &["airport"],

@@ -67,7 +67,7 @@ pub fn build_geonames_batch(towns: Vec<(Feature, Area)>) -> Batch {
 
 pub fn build_osm_batch(features: Vec<Feature>, geonames_towns: &[Entry]) -> Batch {
     let geonames_index = EntryIndex::new(geonames_towns);
-    let (mut towns, mut others, mut synonyms) = (Vec::new(), Vec::new(), Vec::new());
+    let (mut settlements, mut others, mut synonyms) = (Vec::new(), Vec::new(), Vec::new());
     for (number, feature) in (1..).zip(features) {
         if let Some(town) = find_same_town(&geonames_index, &feature) {
             let mut synonym = town.clone();
@@ -77,16 +77,17 @@ pub fn build_osm_batch(features: Vec<Feature>, geonames_towns: &[Entry]) -> Batc
             continue;
         }
         let area = find_area(&geonames_index, feature.coordinates);
-        let is_town = feature.is_settlement() && !feature.is_district;
-        let entries = if is_town { &mut towns } else { &mut others };
+        let entries = if feature.is_settlement() { &mut settlements } else { &mut others };
         entries.push(Entry::new(-number, feature, area));
     }
 
-    let mut entries = merge_duplicates(towns);
+    let (mut districts, mut entries): (Vec<_>, Vec<_>) =
+        merge_duplicates(settlements).into_iter().partition(|entry| entry.feature.is_district);
     let town_index = TownIndex::new(entries.iter().chain(geonames_towns));
-    for entry in &mut others {
+    for entry in districts.iter_mut().chain(&mut others) {
         town_index.assign_towns(entry);
     }
+    entries.extend(districts);
     entries.extend(merge_duplicates(others));
     qualify_namesakes(&mut entries, geonames_towns);
     Batch { entries, synonyms }
