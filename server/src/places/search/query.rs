@@ -3,7 +3,9 @@
 use itertools::Itertools;
 
 use super::spelling::list_edit_patterns;
-use crate::places::normalize::{abbreviate_word, clean_name, list_completions, split_words};
+use crate::places::normalize::{
+    abbreviate_word, clean_name, is_abbreviation, list_completions, split_words,
+};
 
 /// These bound the work that one query can cause.
 const MAX_WORDS: usize = 16;
@@ -122,8 +124,16 @@ impl Query {
 
     /// Interprets the query as a misspelled name, followed by ever more words of context.
     pub fn list_corrections(&self) -> impl Iterator<Item = Correction> {
-        let word_counts = (1..=self.words.len()).rev().take(MAX_CORRECTION_CONTEXT_WORDS + 1);
-        word_counts.filter_map(|word_count| {
+        let mut word_counts = (1..=self.words.len()).rev().collect_vec();
+        word_counts.truncate(MAX_CORRECTION_CONTEXT_WORDS + 1);
+        // Two letters at the end are more often a state or country code than part of the name.
+        if let [_, .., last] = self.words.as_slice()
+            && last.len() == 2
+            && !is_abbreviation(last)
+        {
+            word_counts.swap(0, 1);
+        }
+        word_counts.into_iter().filter_map(|word_count| {
             let (name, context) = self.words.split_at(word_count);
             let name = name.join(" ");
             (MIN_GUESS_LENGTH..=MAX_CORRECTION_LENGTH).contains(&name.len()).then(|| Correction {

@@ -51,8 +51,13 @@ impl Ranking {
     }
 
     pub fn list_best_ids(&self, count: usize) -> Vec<i32> {
-        (self.scores_by_id.iter())
-            .k_smallest_by(count, |a, b| b.1.total_cmp(a.1).then(b.0.cmp(a.0)))
+        // Ties keep the order of the imported files.
+        let get_order = |id: i32| (id.abs(), id);
+        self.scores_by_id
+            .iter()
+            .k_smallest_by(count, |a, b| {
+                b.1.total_cmp(a.1).then(get_order(*a.0).cmp(&get_order(*b.0)))
+            })
             .map(|(&id, _)| id)
             .collect()
     }
