@@ -8,8 +8,11 @@ const RUN_COUNT = 7;
 const IDLE_MS = 1500;
 
 /** Returns the time from a click on `target` until the frame that shows `expectedText` is drawn. */
-function measureTap(target: Locator, expectedText: string) {
-  return target.evaluate(
+async function measureTap(target: Locator, expectedText: string) {
+  // Finding an element by role allocates heavily in the page, so the idle time comes after it.
+  const handle = await target.elementHandle();
+  await target.page().waitForTimeout(IDLE_MS);
+  return handle!.evaluate(
     (element: HTMLElement, text) =>
       new Promise<number>((resolve) => {
         const startTime = performance.now();
@@ -38,7 +41,6 @@ async function reportTiming(
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
   const durations: number[] = [];
   for (let runIndex = 0; runIndex < RUN_COUNT; runIndex += 1) {
-    await page.waitForTimeout(IDLE_MS);
     durations.push(Math.round(await measure(runIndex)));
     await reset?.();
   }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/palettes';
 import {
@@ -19,7 +19,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center' | 'right';
   /** Gives every digit the same width, for numbers in a column. */
   isNumeric?: boolean;
   /** Limits text scaling, for text inside something of a fixed size. */
@@ -42,10 +42,12 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALES[variant]}
       style={[
-        TEXT_STYLES[variant],
-        { color: palette[color], textAlign: align, flexShrink: 1 },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        isNumeric && { fontVariant: ['tabular-nums'] },
+        styles.text,
+        styles[variant],
+        weight && styles[weight],
+        align && styles[align],
+        isNumeric && styles.numeric,
+        { color: palette[color] },
         style,
       ]}
       {...props}
@@ -59,3 +61,16 @@ export function AppText({
 export function Caption(props: AppTextProps): ReactElement {
   return <AppText variant="caption" color="secondaryText" {...props} />;
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  text: { flexShrink: 1 },
+  numeric: { fontVariant: ['tabular-nums'] },
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  medium: { fontFamily: FONT_FAMILIES.medium },
+  semibold: { fontFamily: FONT_FAMILIES.semibold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { ColorName } from '../theme/palettes';
@@ -11,9 +11,13 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'secondaryText' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'secondaryText',
+}: IconProps): ReactElement {
   return <Glyph size={size} color={useTheme()[color]} style={{ flexShrink: 0 }} />;
-}
+});
 
 export function Chevron(): ReactElement {
   return <Icon icon={ChevronRightIcon} size={18} />;

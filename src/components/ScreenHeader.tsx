@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../theme/metrics';
@@ -17,7 +17,11 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, isDismissible, actions }: ScreenHeaderProps): ReactElement {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  isDismissible,
+  actions,
+}: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Row gap="md" style={[CONTENT_WIDTH_STYLE, styles.header]}>
@@ -40,7 +44,7 @@ export function ScreenHeader({ title, isDismissible, actions }: ScreenHeaderProp
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.sm, pointerEvents: 'box-none' },

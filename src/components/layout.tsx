@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 
@@ -10,16 +16,11 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, fills, style, ...props }: StackProps): ReactElement {
-  return <View style={[gap && { gap: SPACING[gap] }, fills && { flex: 1 }, style]} {...props} />;
+  return <View style={[gap && styles[gap], fills && styles.fills, style]} {...props} />;
 }
 
 export function Row({ wraps, style, ...props }: StackProps & { wraps?: boolean }): ReactElement {
-  return (
-    <Column
-      style={[{ flexDirection: 'row', alignItems: 'center' }, wraps && { flexWrap: 'wrap' }, style]}
-      {...props}
-    />
-  );
+  return <Column style={[styles.row, wraps && styles.wraps, style]} {...props} />;
 }
 
 /** Returns the style of a row item that makes its neighbours wrap below `minWidth` of text. */
@@ -32,3 +33,16 @@ export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 350;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
+  fills: { flex: 1 },
+  xs: { gap: SPACING.xs },
+  sm: { gap: SPACING.sm },
+  md: { gap: SPACING.md },
+  lg: { gap: SPACING.lg },
+  xl: { gap: SPACING.xl },
+  xxl: { gap: SPACING.xxl },
+  xxxl: { gap: SPACING.xxxl },
+});

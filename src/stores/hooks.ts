@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { buildTripForecast, type TripForecast } from '../lib/forecast/tripForecast';
 import type { TripRecord } from '../lib/forecast/tripRecord';
+import { memoizeByObject } from '../lib/memoize';
 import type { Locale } from '../lib/settings/settings';
 import type { IsoDate, Timestamp } from '../lib/time/units';
 import { toLocalDate } from '../lib/time/zones';
@@ -40,9 +41,11 @@ export function useTripRecord(tripId: string): TripRecord | undefined {
   return useStore(useStores().trips, (state) => state.records.get(tripId));
 }
 
+/** Memoized across components, so a screen reuses the forecast of the list row that opened it. */
+const getTripForecast = memoizeByObject(buildTripForecast);
+
 export function useTripForecast(record: TripRecord): TripForecast {
-  const now = useNow();
-  return useMemo(() => buildTripForecast(record, now), [record, now]);
+return getTripForecast(record, useNow());
 }
 
 /** Reads `ranges`, which must be memoized, whenever the cache changes. Null until the first read. */

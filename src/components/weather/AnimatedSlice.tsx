@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { Path, type PathProps } from 'react-native-svg';
 
@@ -13,7 +13,7 @@ interface AnimatedSliceProps extends PathProps {
 }
 
 /** A slice that moves to new angles. `withTiming` skips the motion under Reduce Motion. */
-export function AnimatedSlice({
+export const AnimatedSlice = memo(function AnimatedSlice({
   ring,
   startTurn,
   endTurn,
@@ -23,4 +23,4 @@ export function AnimatedSlice({
   const end = useDerivedValue(() => withTiming(endTurn));
   const animatedProps = useAnimatedProps(() => ({ d: buildArcPath(ring, start.get(), end.get()) }));
   return <AnimatedPath animatedProps={animatedProps} {...pathProps} />;
-}
+});

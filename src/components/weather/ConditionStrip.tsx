@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ConditionRun } from '../../lib/forecast/shares';
@@ -9,7 +9,7 @@ import { useTheme } from '../../theme/useTheme';
 const MAX_SEPARATED_RUN_COUNT = 24;
 
 /** The conditions in driving order, each as long as its driving time. */
-export function ConditionStrip({
+export const ConditionStrip = memo(function ConditionStrip({
   runs,
   isVertical,
 }: {
@@ -31,7 +31,7 @@ export function ConditionStrip({
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { borderRadius: RADIUS.full, overflow: 'hidden' },

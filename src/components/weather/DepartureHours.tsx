@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeShares } from '../../lib/format/conditions';
@@ -79,7 +79,10 @@ function DepartureRow({
 }
 
 /** Compares a day's weather hour by hour, and says when another hour avoids a hazard. */
-export function DepartureHours({ options, ...rowProps }: DepartureHoursProps): ReactElement {
+export const DepartureHours = memo(function DepartureHours({
+  options,
+  ...rowProps
+}: DepartureHoursProps): ReactElement {
   const advice = findDepartureAdvice(options);
   return (
     <Card style={styles.card}>
@@ -97,7 +100,7 @@ export function DepartureHours({ options, ...rowProps }: DepartureHoursProps): R
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 6, gap: 6 },

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -33,7 +33,10 @@ export function PieChart({
 }: PieChartProps): ReactElement {
   const palette = useTheme();
   const pressedCondition = useRef<Condition | null>(null);
-  const ring: Ring = { size, thickness: Math.round(size * 0.145 + 2), gap: size > 100 ? 2.5 : 1.5 };
+  const ring = useMemo(
+    (): Ring => ({ size, thickness: Math.round(size * 0.145 + 2), gap: size > 100 ? 2.5 : 1.5 }),
+    [size],
+  );
   const slices = layOutSlices(shares);
 
   function renderSlice(condition: Condition): ReactElement | null {

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-export function WeatherAttribution(): ReactElement {
+export const WeatherAttribution = memo(function WeatherAttribution(): ReactElement {
   const textProps = { variant: 'footnote', color: 'secondaryText', isCompact: true } as const;
   return (
     <Touchable
@@ -20,4 +20,4 @@ export function WeatherAttribution(): ReactElement {
       </AppText>
     </Touchable>
   );
-}
+});

@@ -2,9 +2,9 @@ import { findAvoidedHazard, scoreHazards } from '../forecast/hazards';
 import { getShare } from '../forecast/shares';
 import type { TripForecast } from '../forecast/tripForecast';
 import type { DepartureAdvice } from '../planning/departureAdvice';
+import { getDepartTime } from '../planning/departureHours';
 import { getAdverseSeconds } from '../planning/startDates';
 import type { Locale } from '../settings/settings';
-import { toLocalTime } from '../time/zones';
 import { formatShare } from './conditions';
 import { formatHazardReference } from './hazards';
 import { formatShortClockTime } from './times';
@@ -14,8 +14,7 @@ export function formatDepartureAdvice(
   { bound, option, hazard }: DepartureAdvice,
   locale: Locale,
 ): string {
-  const { timestamp, timeZone } = option.departure;
-  const time = formatShortClockTime(toLocalTime(timestamp, timeZone), locale);
+  const time = formatShortClockTime(getDepartTime(option), locale);
   const instruction = bound === 'latest' ? `Leave by ${time}` : `Wait until ${time}`;
   return `${option.isNow ? 'Leave now' : instruction} to miss ${formatHazardReference(hazard)}`;
 }

@@ -10,8 +10,15 @@ import {
   type TripPlan,
 } from '../schedule/daySchedule';
 import { addDays } from '../time/calendar';
-import { DAY_MS, floorTimestamp, HOUR_MS, MINUTE_MS, type Timestamp } from '../time/units';
-import { toLocalDate } from '../time/zones';
+import {
+  DAY_MS,
+  floorTimestamp,
+  HOUR_MS,
+  MINUTE_MS,
+  type ClockTime,
+  type Timestamp,
+} from '../time/units';
+import { toLocalDate, toLocalTime } from '../time/zones';
 import type { DepartureOverride } from '../trip/model';
 import { addDepartureOverride } from '../trip/reschedule';
 import type { CacheRange, ForecastCache } from '../weather/forecastCache';
@@ -35,6 +42,10 @@ export interface DepartureContext {
   day: DaySchedule;
   cache: ForecastCache;
   now: Timestamp;
+}
+
+export function getDepartTime({ departure }: DepartureOption): ClockTime {
+  return toLocalTime(departure.timestamp, departure.timeZone);
 }
 
 /** Returns the segment that starts at the stop last left, or else the day's first. */

@@ -1,5 +1,5 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
@@ -22,6 +22,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
 const CELL_WIDTH = 78;
+const CELL_PITCH = CELL_WIDTH + SPACING.sm;
 
 interface DateCellProps {
   candidate: TripForecast;
@@ -123,8 +124,10 @@ export function DateStrip({
   const scrollRef = useRef<ScrollView>(null);
   const width = Math.min(MAX_CONTENT_WIDTH, useWindowDimensions().width);
   const animated = !useReducedMotion();
+  // The cells outside the screen render after the visible ones.
+  const deferredCandidates = useDeferredValue(candidates, []);
   const selectedIndex = candidates.findIndex(({ schedule }) => schedule.startDate === selectedDate);
-  const selectedCenter = SCREEN_MARGIN + selectedIndex * (CELL_WIDTH + SPACING.sm) + CELL_WIDTH / 2;
+  const selectedCenter = SCREEN_MARGIN + selectedIndex * CELL_PITCH + CELL_WIDTH / 2;
   const x = Math.max(0, selectedCenter - width / 2);
   useEffect(() => scrollRef.current?.scrollTo({ x, animated }), [x, animated]);
 
@@ -139,8 +142,12 @@ export function DateStrip({
       contentContainerStyle={styles.cells}
       onContentSizeChange={() => scrollRef.current?.scrollTo({ x, animated: false })}
     >
-      {candidates.map((candidate) => {
-        const date = candidate.schedule.startDate;
+      {candidates.map((latestCandidate, index) => {
+        const date = latestCandidate.schedule.startDate;
+        const isVisible =
+          (index + 1) * CELL_PITCH + SCREEN_MARGIN > x && index * CELL_PITCH < x + width;
+        const candidate = isVisible ? latestCandidate : deferredCandidates[index];
+        if (!candidate) return <View key={date} style={styles.cell} />;
         return (
           <DateCell
             key={date}

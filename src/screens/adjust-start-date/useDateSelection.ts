@@ -1,12 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { getElement } from '../../lib/collections';
 import { buildTripForecast, type TripForecast } from '../../lib/forecast/tripForecast';
 import { previewOccurrence, type TripRecord } from '../../lib/forecast/tripRecord';
-import { compareDepartureHours, type DepartureOption } from '../../lib/planning/departureHours';
+import {
+  compareDepartureHours,
+  getDepartTime,
+  type DepartureOption,
+} from '../../lib/planning/departureHours';
 import { scheduleDay } from '../../lib/schedule/daySchedule';
 import type { ClockTime, IsoDate } from '../../lib/time/units';
-import { toLocalTime } from '../../lib/time/zones';
 import { setDepartTime } from '../../lib/trip/reschedule';
 import type { ForecastCache } from '../../lib/weather/forecastCache';
 import { useNow } from '../../stores/hooks';
@@ -40,10 +43,12 @@ export function useDateSelection(
     getElement(candidates, 0);
   const date = candidate.schedule.startDate;
 
-  const options = useMemo(() => {
+  const latestOptions = useMemo(() => {
     const plan = { ...record, trip: { ...record.trip, departureOverrides: [] } };
     return compareDepartureHours({ plan, day: scheduleDay(plan, date, 0), cache, now });
   }, [record, date, cache, now]);
+  // The hours are below the preview, so they render after it.
+  const options = useDeferredValue(latestOptions, []);
 
   const preview = useMemo(() => {
     if (time === plannedTime) return candidate;
@@ -56,10 +61,8 @@ export function useDateSelection(
     departTime: time === plannedTime ? undefined : time,
     preview,
     options,
-    selectedOption: options.find(
-      ({ departure }) => departure.timestamp === preview.schedule.departure.timestamp,
-    ),
+    selectedOption: options.find((option) => getDepartTime(option) === time),
     selectDate,
-    selectOption: ({ departure }) => setTime(toLocalTime(departure.timestamp, departure.timeZone)),
+    selectOption: useCallback((option) => setTime(getDepartTime(option)), []),
   };
 }

@@ -18,9 +18,12 @@ import { formatDayTitle } from '../../lib/format/schedule';
 import { isolateName, joinParts } from '../../lib/format/text';
 import { formatDayTime } from '../../lib/format/times';
 import { findBaselineOption } from '../../lib/planning/departureAdvice';
-import { getNextSegment, type DepartureOption } from '../../lib/planning/departureHours';
+import {
+  getDepartTime,
+  getNextSegment,
+  type DepartureOption,
+} from '../../lib/planning/departureHours';
 import type { Timestamp } from '../../lib/time/units';
-import { toLocalTime } from '../../lib/time/zones';
 import { isRepeating } from '../../lib/trip/model';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useLocale, useNow, useStores, useTripForecast } from '../../stores/hooks';
@@ -75,14 +78,9 @@ function DayDepartures({
     ? 'Leave now'
     : `Leave at ${formatDayTime(selected.departure, locale)}`;
 
-  async function saveDeparture({ override, departure }: DepartureOption): Promise<void> {
-    if (isCurrent) await commands.overrideDeparture(tripId, override);
-    else
-      await commands.setDepartTime(
-        tripId,
-        dayIndex,
-        toLocalTime(departure.timestamp, departure.timeZone),
-      );
+  async function saveDeparture(option: DepartureOption): Promise<void> {
+    if (isCurrent) await commands.overrideDeparture(tripId, option.override);
+    else await commands.setDepartTime(tripId, dayIndex, getDepartTime(option));
     navigation.goBack();
   }
 

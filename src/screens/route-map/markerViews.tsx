@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, type AppTextProps } from '../../components/AppText';
 import { Disc, Icon } from '../../components/Icon';
 import { MountainIcon, TriangleAlertIcon } from '../../components/icons';
 import { Row } from '../../components/layout';
@@ -16,7 +16,7 @@ import { LIGHT_PALETTE } from '../../theme/palettes';
 import { TONES } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 
-const LABEL_ALIGNMENTS: Partial<Record<Side, TextStyle['textAlign']>> = {
+const LABEL_ALIGNMENTS: Partial<Record<Side, AppTextProps['align']>> = {
   left: 'right',
   right: 'left',
 };

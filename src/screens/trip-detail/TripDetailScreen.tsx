@@ -37,13 +37,13 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
   const [isPulling, setIsPulling] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
-  // The day cards are mostly below the screen, so they mount right after the first frame.
-  const showsDays = useDeferredValue(true, false);
+  // The day cards, which are mostly below the screen, and the refresh wait for the first frame.
+  const hasDrawn = useDeferredValue(true, false);
   const hiddenDayCount = showsEarlierDays ? 0 : (forecast.currentDayIndex ?? 0);
 
   useEffect(() => {
-    void refresh.getState().refreshTrip(tripId);
-  }, [refresh, tripId]);
+    if (hasDrawn) void refresh.getState().refreshTrip(tripId);
+  }, [hasDrawn, refresh, tripId]);
 
   async function handlePull(): Promise<void> {
     setIsPulling(true);
@@ -64,7 +64,7 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
       />
       <StatusBanner forecast={forecast} onRetry={refreshManually} />
       <FlatList
-        data={showsDays ? forecast.days.slice(hiddenDayCount) : []}
+        data={hasDrawn ? forecast.days.slice(hiddenDayCount) : []}
         keyExtractor={(day) => String(day.schedule.dayIndex)}
         initialNumToRender={1}
         maxToRenderPerBatch={2}
@@ -107,7 +107,7 @@ function TripDetail({ record }: { record: TripRecord }): ReactElement {
             />
           </Column>
         )}
-        ListFooterComponent={showsDays ? WeatherAttribution : null}
+        ListFooterComponent={hasDrawn ? WeatherAttribution : null}
       />
     </Screen>
   );
