@@ -15,8 +15,14 @@ const PARTIAL_CONTEXT_PENALTY: f64 = 2.0;
 const NEARBY_CONTEXT_PENALTY: f64 = 2.5;
 const GUESS_PENALTY: f64 = 3.5;
 const MAX_GUESS_DEFICIT: f64 = 2.0;
-/// The bonus at the origin. It falls to half at 90 km, and to nothing at about 4,000 km.
+/// The bonus at the origin. It falls to half at 45 times the scale, and to nothing at 2,000 times.
 const MAX_PROXIMITY_BONUS: f64 = 5.0;
+const PROXIMITY_SCALE_KM: f64 = 2.0;
+/// A traveller who types a town's whole name means that town even when it is a day's drive away.
+const DESTINATION_PROXIMITY_SCALE_KM: f64 = 20.0;
+const MAX_DESTINATION_DISTANCE_KM: f64 = 1000.0;
+/// Streets and minor stops weigh less.
+const MIN_DESTINATION_WEIGHT: f32 = 2.7;
 
 pub struct Ranking {
     pub origin: Option<Coordinates>,
@@ -98,5 +104,30 @@ fn score_context(found: &KeyMatch) -> f64 {
 fn score_proximity(origin: Coordinates, found: &KeyMatch) -> f64 {
     let position = Coordinates { lat: found.lat.into(), lon: found.lon.into() };
     let kilometers = origin.measure_distance(position) / 1000.0;
-    (MAX_PROXIMITY_BONUS - 1.5 * (1.0 + kilometers / 2.0).log10()).max(0.0)
+    let is_destination = found.untyped_suffix.is_empty()
+        && found.weight >= MIN_DESTINATION_WEIGHT
+        && kilometers <= MAX_DESTINATION_DISTANCE_KM;
+    let scale_km = if is_destination { DESTINATION_PROXIMITY_SCALE_KM } else { PROXIMITY_SCALE_KM };
+    (MAX_PROXIMITY_BONUS - 1.5 * (1.0 + kilometers / scale_km).log10()).max(0.0)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn create_exact_match(place_id: i32, weight: f32, lat: f32) -> KeyMatch {
+        let [untyped_suffix, typed_context, context] = Default::default();
+        KeyMatch { place_id, weight, lat, lon: 0.0, untyped_suffix, typed_context, context }
+    }
+
+    #[test]
+    fn a_small_town_330_km_away_precedes_a_namesake_street_55_km_away() {
+        let mut ranking = Ranking::new(Some(Coordinates { lat: 0.0, lon: 0.0 }));
+        let street = create_exact_match(1, 2.2, 0.5);
+        let town = create_exact_match(2, 3.3, 3.0);
+
+        ranking.add_matches(vec![street, town]);
+
+        assert_eq!(ranking.list_best_ids(2), [2, 1]);
+    }
 }
