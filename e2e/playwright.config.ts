@@ -65,8 +65,8 @@ export default defineConfig({
     },
     {
       // --clear, because Metro's cache holds the port of the last export.
-      command: `npx expo export --clear --platform web dev && npx expo serve dev/dist --port ${new URL(APP_URL).port}`,
-      cwd: ROOT_DIRECTORY,
+      command: `npx expo export --clear --platform web && npx expo serve --port ${new URL(APP_URL).port}`,
+      cwd: resolve(ROOT_DIRECTORY, 'dev'),
       url: APP_URL,
       timeout: 600_000,
       env: {

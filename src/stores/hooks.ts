@@ -45,7 +45,7 @@ export function useTripRecord(tripId: string): TripRecord | undefined {
 const getTripForecast = memoizeByObject(buildTripForecast);
 
 export function useTripForecast(record: TripRecord): TripForecast {
-return getTripForecast(record, useNow());
+  return getTripForecast(record, useNow());
 }
 
 /** Reads `ranges`, which must be memoized, whenever the cache changes. Null until the first read. */
