@@ -49,8 +49,10 @@ export function createWidgetPublisher(
   return {
     publishTimeline,
     startPublishing() {
-      const unsubscribeFromTrips = trips.subscribe(schedulePublication);
-      const unsubscribeFromSettings = settings.subscribe(schedulePublication);
+      // zustand keeps listeners in a Set, so overlapping calls each need their own function.
+      const handleChange = (): void => schedulePublication();
+      const unsubscribeFromTrips = trips.subscribe(handleChange);
+      const unsubscribeFromSettings = settings.subscribe(handleChange);
       return () => {
         unsubscribeFromTrips();
         unsubscribeFromSettings();
