@@ -2,6 +2,7 @@ import { buildLocale, buildTrip, NOW, parseDenverTime } from '../../test/builder
 import { setPhoneTimeZone } from '../../test/phoneTimeZone';
 import { buildCommute } from '../../test/scenarios';
 import {
+  advanceTime,
   createLoadedStores,
   createTestServices,
   waitUntilIdle,
@@ -123,4 +124,16 @@ describe('a changed time zone', () => {
 
     expect(getRecord(trip.id).schedule.departure.timestamp).toBe(Date.parse('2027-01-15T15:00Z'));
   });
+});
+
+test('the widget follows a change made after the launch refresh', async () => {
+  jest.useFakeTimers();
+  const { stores, services } = await createLoadedStores();
+
+  await stores.trips.getState().saveTrip(buildTrip());
+  await advanceTime(services, 1000);
+
+  expect(services.widget.timelines.at(-1)?.entries[0]?.content.trips).toMatchObject([
+    { name: 'Ski weekend' },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { getElement, listAdjacentPairs, sortBy } from '../collections';
+import { listAdjacentPairs, sortBy } from '../collections';
 import type { SegmentForecast } from '../forecast/dayForecast';
 import type { ForecastPoint } from '../forecast/forecastPoints';
 import type { Stop } from '../trip/model';

@@ -26,7 +26,7 @@ import {
 import type { Timestamp } from '../../lib/time/units';
 import { isRepeating } from '../../lib/trip/model';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useLocale, useNow, useStores, useTripForecast } from '../../stores/hooks';
+import { useLocale, useStores, useTripForecast } from '../../stores/hooks';
 import { DrivePreview } from '../shared/DrivePreview';
 import { StatusBanner } from '../shared/StatusBanner';
 import { TripScope } from '../shared/TripScope';
@@ -42,7 +42,6 @@ function DayDepartures({
   const tripId = record.trip.id;
   const { commands, refresh } = useStores();
   const navigation = useAppNavigation();
-  const now = useNow();
   const locale = useLocale();
   const runSave = useSaveAction();
   const forecast = useTripForecast(record);
