@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { findChromium } from '../scripts/chromium';
@@ -8,8 +7,6 @@ const ROOT_DIRECTORY = resolve(__dirname, '..');
 const SERVER_PORT = 8180;
 const APP_URL = 'http://127.0.0.1:8181';
 
-const environmentFile = resolve(ROOT_DIRECTORY, '.env');
-if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://postgres@localhost');
 databaseUrl.pathname = 'fairmile_e2e';
 

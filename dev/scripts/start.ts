@@ -1,7 +1,6 @@
 // Starts the server and the dev entry. Arguments are passed on to `expo start`.
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { components } from '../../src/services/generated/api';
@@ -12,7 +11,6 @@ type Health = components['schemas']['Health'];
 const APP_PORT = '8081';
 const HEALTH_POLL_INTERVAL_MS = 300;
 
-if (existsSync('.env')) process.loadEnvFile();
 const serverPort = process.env.SERVER_PORT ?? '8080';
 
 function spawnChild(

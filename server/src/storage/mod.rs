@@ -5,7 +5,7 @@ pub mod partitions;
 
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, anyhow};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::postgres::PgPoolOptions;
 use sqlx::{PgPool, Postgres};
@@ -16,9 +16,12 @@ const CONNECT_TIMEOUT: Duration = Duration::from_secs(3);
 
 /// Connects to `url`, after creating its database if it is missing, and applies the migrations.
 pub async fn open_database(url: &str) -> anyhow::Result<PgPool> {
-    let pool = connect_or_create(url)
-        .await
-        .context("cannot open the database; check that PostgreSQL is running at DATABASE_URL")?;
+    let pool = connect_or_create(url).await.map_err(|error| {
+        anyhow!(
+            "cannot open the database ({error}). Start PostgreSQL, or set DATABASE_URL to \
+             postgres://ROLE:PASSWORD@HOST/fairmile"
+        )
+    })?;
 
     let is_read_replica: bool =
         sqlx::query_scalar("SELECT pg_is_in_recovery()").fetch_one(&pool).await?;
